@@ -1,0 +1,85 @@
+import type { ZodType } from 'zod';
+import { createChangeEmitter, type Subscribe } from '@/utils/change-emitter';
+import type { KeyValueStorage } from './storage/key-value-storage';
+
+/**
+ * The format version is part of each key, so this release neither reads nor overwrites
+ * the records of a later one.
+ */
+const RECORD_KEY_PREFIX = 'v1:';
+const BACKUP_KEY_PREFIX = 'unreadable:';
+
+/** Validated records, stored one per key so that a write serializes only the changed record. */
+export type RecordCollection<Value> = {
+  getRecord: (id: string) => Value | undefined;
+  /** Returns the same array until the collection changes. The order is unspecified. */
+  getRecords: () => readonly Value[];
+  /** Throws a `ZodError` and stores nothing if `value` does not match the schema. */
+  saveRecord: (id: string, value: Value) => void;
+  deleteRecord: (id: string) => void;
+  /** Erases the whole storage, including unreadable records. Only for an explicit user request. */
+  deleteAllRecords: () => void;
+  subscribe: Subscribe;
+};
+
+export function createRecordCollection<Value>(
+  storage: KeyValueStorage,
+  schema: ZodType<Value>,
+): RecordCollection<Value> {
+  const recordsById = readValidRecords(storage, schema);
+  const { subscribe, emitChange } = createChangeEmitter();
+  let snapshot: readonly Value[] | null = null;
+
+  function publishChange(): void {
+    snapshot = null;
+    emitChange();
+  }
+
+  return {
+    getRecord: (id) => recordsById.get(id),
+    getRecords: () => (snapshot ??= [...recordsById.values()]),
+    saveRecord(id, value) {
+      const record = schema.parse(value);
+      const key = RECORD_KEY_PREFIX + id;
+      if (!recordsById.has(id)) backUpUnreadableValue(storage, key);
+      storage.set(key, JSON.stringify(record));
+      recordsById.set(id, record);
+      publishChange();
+    },
+    deleteRecord(id) {
+      if (!recordsById.delete(id)) return;
+      storage.remove(RECORD_KEY_PREFIX + id);
+      publishChange();
+    },
+    deleteAllRecords() {
+      storage.clearAll();
+      recordsById.clear();
+      publishChange();
+    },
+    subscribe,
+  };
+}
+
+function readValidRecords<Value>(storage: KeyValueStorage, schema: ZodType<Value>): Map<string, Value> {
+  const recordsById = new Map<string, Value>();
+  for (const key of storage.getAllKeys()) {
+    if (!key.startsWith(RECORD_KEY_PREFIX)) continue;
+    const result = schema.safeParse(parseJson(storage.getString(key) ?? ''));
+    if (result.success) recordsById.set(key.slice(RECORD_KEY_PREFIX.length), result.data);
+  }
+  return recordsById;
+}
+
+/** Returns `undefined`, which no record schema accepts, for malformed JSON. */
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
+function backUpUnreadableValue(storage: KeyValueStorage, key: string): void {
+  const value = storage.getString(key);
+  if (value !== undefined) storage.set(`${BACKUP_KEY_PREFIX}${Date.now()}:${key}`, value);
+}
