@@ -1,0 +1,60 @@
+/**
+ * Numeric tables are stored as printable ASCII and read in place, so that loading them costs neither
+ * time nor memory beyond the string itself.
+ */
+const ZERO_CHAR_CODE = 35;
+export const RADIX = 92;
+
+/** Non-negative integers of `width` digits each, most significant first. */
+export type PackedIntegers = { width: number; digits: string };
+
+export function packIntegers(values: readonly number[]): PackedIntegers {
+  const maxValue = values.reduce((max, value) => Math.max(max, value), 0);
+  let width = 1;
+  while (RADIX ** width <= maxValue) width++;
+
+  const digits = values.map((value) => {
+    let text = '';
+    for (let power = width - 1; power >= 0; power--) {
+      text += encodeDigit(Math.floor(value / RADIX ** power) % RADIX);
+    }
+    return text;
+  });
+  return { width, digits: digits.join('') };
+}
+
+export function encodeDigit(digit: number): string {
+  return String.fromCharCode(ZERO_CHAR_CODE + digit);
+}
+
+export function readDigit(digits: string, index: number): number {
+  return digits.charCodeAt(index) - ZERO_CHAR_CODE;
+}
+
+export function countIntegers({ width, digits }: PackedIntegers): number {
+  return digits.length / width;
+}
+
+export function readInteger({ width, digits }: PackedIntegers, index: number): number {
+  let value = 0;
+  for (let offset = index * width, end = offset + width; offset < end; offset++) {
+    value = value * RADIX + digits.charCodeAt(offset) - ZERO_CHAR_CODE;
+  }
+  return value;
+}
+
+/** Returns the first index of the ascending range `start` to `end` that holds at least `value`, or `end`. */
+export function findLowerBound(integers: PackedIntegers, value: number, start: number, end: number): number {
+  while (start < end) {
+    const middle = (start + end) >> 1;
+    if (readInteger(integers, middle) < value) start = middle + 1;
+    else end = middle;
+  }
+  return start;
+}
+
+/** Returns the index of `value` in the ascending range from `start` to `end` (exclusive), or -1. */
+export function findInteger(integers: PackedIntegers, value: number, start: number, end: number): number {
+  const index = findLowerBound(integers, value, start, end);
+  return index < end && readInteger(integers, index) === value ? index : -1;
+}

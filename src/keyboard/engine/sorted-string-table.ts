@@ -1,0 +1,75 @@
+const ROW_TERMINATOR = '\n';
+
+/** What `getCharCode` returns directly after a row's last character. It sorts before every letter. */
+export const ROW_END_CHAR_CODE = ROW_TERMINATOR.charCodeAt(0);
+
+/** The rows from `start` to `end` (exclusive). */
+export type RowRange = { start: number; end: number };
+
+/** Returns the text of a table. `rows` must be in code unit order, as the default `sort` leaves them. */
+export function joinRows(rows: readonly string[]): string {
+  return rows.map((row) => row + ROW_TERMINATOR).join('');
+}
+
+/** Sorted rows kept in one string, which takes about a tenth of the memory of a Map. */
+export class SortedStringTable {
+  readonly rowCount: number;
+  private readonly text: string;
+  private readonly rowOffsets: Uint32Array;
+
+  constructor(text: string) {
+    const rowOffsets = [0];
+    for (let end = text.indexOf(ROW_TERMINATOR); end >= 0; end = text.indexOf(ROW_TERMINATOR, end + 1)) {
+      rowOffsets.push(end + 1);
+    }
+    this.text = text;
+    this.rowOffsets = new Uint32Array(rowOffsets);
+    this.rowCount = rowOffsets.length - 1;
+  }
+
+  getRow(rowIndex: number): string {
+    return this.text.slice(this.rowOffsets[rowIndex], this.rowOffsets[rowIndex + 1] - 1);
+  }
+
+  /** `column` must not exceed the row's length. */
+  getCharCode(rowIndex: number, column: number): number {
+    return this.text.charCodeAt(this.rowOffsets[rowIndex] + column);
+  }
+
+  /** Returns the index of `row`, or -1. */
+  findRow(row: string): number {
+    const rowIndex = this.findFirstRowFrom(row);
+    return rowIndex < this.rowCount && this.getRow(rowIndex) === row ? rowIndex : -1;
+  }
+
+  findPrefixRange(prefix: string): RowRange {
+    return { start: this.findFirstRowFrom(prefix), end: this.findFirstRowFrom(`${prefix}\uFFFF`) };
+  }
+
+  /**
+   * Returns the first row from `start` whose character at `column` is at least `charCode`, or `end`.
+   * The rows must share their first `column` characters. This walks the table as a trie: the child for
+   * a character runs from the bound of its code to the bound of its code plus one.
+   */
+  findLowerBound(start: number, end: number, column: number, charCode: number): number {
+    const { text, rowOffsets } = this;
+    while (start < end) {
+      const middle = (start + end) >> 1;
+      if (text.charCodeAt(rowOffsets[middle] + column) < charCode) start = middle + 1;
+      else end = middle;
+    }
+    return start;
+  }
+
+  private findFirstRowFrom(key: string): number {
+    const { text, rowOffsets } = this;
+    let start = 0;
+    let end = this.rowCount;
+    while (start < end) {
+      const middle = (start + end) >> 1;
+      if (text.slice(rowOffsets[middle], rowOffsets[middle + 1] - 1) < key) start = middle + 1;
+      else end = middle;
+    }
+    return start;
+  }
+}

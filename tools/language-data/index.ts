@@ -1,0 +1,24 @@
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/language');
+const BUILDERS: Record<string, (sourceDirectory: string) => unknown> = {};
+
+const [sourceDirectory, ...requestedNames] = process.argv.slice(2);
+const allNames = Object.keys(BUILDERS);
+
+if (!sourceDirectory || !requestedNames.every((name) => allNames.includes(name))) {
+  console.error(`Usage: npm run build:language-data -- <source directory> [${allNames.join('] [')}]`);
+  process.exit(2);
+}
+if (!existsSync(sourceDirectory)) {
+  console.error(`Source directory ${sourceDirectory} does not exist.`);
+  process.exit(2);
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+for (const name of requestedNames.length > 0 ? requestedNames : allNames) {
+  const json = `${JSON.stringify(BUILDERS[name](sourceDirectory))}\n`;
+  writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.json`), json);
+  console.log(`${name}.json: ${(Buffer.byteLength(json) / 1e6).toFixed(2)} MB`);
+}
