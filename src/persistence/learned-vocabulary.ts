@@ -1,0 +1,19 @@
+import type { LearnedVocabulary } from '@/keyboard/engine/types';
+import { BIGRAM_STORE } from './bigram-store';
+import type { StoreRegistry } from './store-registry';
+import { USER_WORD_STORE } from './user-word-store';
+
+/** Returns a live view of the learned words and bigrams. Each store opens on its first lookup. */
+export function createLearnedVocabulary(stores: StoreRegistry): LearnedVocabulary {
+  return {
+    findWords: (roman) => stores.getStore(USER_WORD_STORE).findWords(roman),
+    findCompletions: (romanPrefix, limit) =>
+      stores.getStore(USER_WORD_STORE).findCompletions(romanPrefix, limit),
+    findNextWords: (previousWord) => stores.getStore(BIGRAM_STORE).findBigrams(previousWord),
+  };
+}
+
+export function clearLearnedVocabulary(stores: StoreRegistry): void {
+  stores.getStore(USER_WORD_STORE).deleteAllWords();
+  stores.getStore(BIGRAM_STORE).deleteAllBigrams();
+}
