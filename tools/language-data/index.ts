@@ -1,8 +1,11 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { buildEmojiData } from './emoji';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/language');
-const BUILDERS: Record<string, (sourceDirectory: string) => unknown> = {};
+const BUILDERS: Record<string, (sourceDirectory: string) => unknown> = {
+  emoji: buildEmojiData,
+};
 
 const [sourceDirectory, ...requestedNames] = process.argv.slice(2);
 const allNames = Object.keys(BUILDERS);
