@@ -1,0 +1,7 @@
+import os
+
+wsgi_app = "config.wsgi"
+workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+# CTranslate2 releases the GIL, so other threads serve requests while a translation runs.
+worker_class = "gthread"
+threads = 8

@@ -1,0 +1,66 @@
+import html
+import re
+from dataclasses import dataclass
+from datetime import datetime
+from io import BytesIO
+
+import feedparser
+from django.utils.html import strip_tags
+
+from news.dates import parse_date
+from news.links import normalize_link
+from news.models import MAX_TITLE_LENGTH
+
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\ufeff]")
+# feedparser's last resorts for bytes that it cannot decode. Neither can represent Urdu.
+GUESSED_ENCODINGS = {"windows-1252", "iso-8859-2"}
+
+
+class FeedError(Exception):
+    """A feed cannot be downloaded or read. The message is shown by `manage.py show_feed_status`."""
+
+
+@dataclass(frozen=True)
+class Story:
+    title: str
+    link: str
+    published_at: datetime | None
+
+
+def parse_feed(document: bytes, *, base_url: str) -> list[Story]:
+    """Return the RSS or Atom entries that have a title and a web link, one for each link."""
+    feed = feedparser.parse(
+        BytesIO(document),
+        # UTF-8 takes precedence because some UTF-8 feeds declare ISO-8859-1.
+        response_headers={
+            "content-type": "application/xml; charset=utf-8",
+            "content-location": base_url,
+        },
+        resolve_relative_uris=False,
+    )
+    if not feed.get("version"):
+        raise FeedError("The response is not an RSS or Atom feed.")
+    if feed.encoding in GUESSED_ENCODINGS:
+        raise FeedError("The feed is not valid UTF-8 and declares no encoding that supports Urdu.")
+
+    stories_by_link: dict[str, Story] = {}
+    for story in filter(None, map(_parse_entry, feed.entries)):
+        stories_by_link.setdefault(story.link, story)
+    if not stories_by_link:
+        raise FeedError("The feed has no entry with a title and an http(s) link.")
+    return list(stories_by_link.values())
+
+
+def _parse_entry(entry: feedparser.FeedParserDict) -> Story | None:
+    title = _convert_to_plain_text(entry.get("title", ""))
+    link = normalize_link(entry.get("link", ""))
+    if not title or link is None:
+        return None
+    if len(title) > MAX_TITLE_LENGTH:
+        title = title[: MAX_TITLE_LENGTH - 1] + "…"
+    return Story(title, link, parse_date(entry.get("published") or entry.get("updated", "")))
+
+
+def _convert_to_plain_text(markup: str) -> str:
+    text = html.unescape(strip_tags(markup.replace("<br", " <br")))
+    return " ".join(CONTROL_CHARACTERS.sub(" ", text).split())

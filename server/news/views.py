@@ -1,0 +1,42 @@
+from django.utils.cache import patch_cache_control, set_response_etag
+from django.utils.decorators import method_decorator
+from django.views.decorators.cache import cache_page
+from django.views.decorators.gzip import gzip_page
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from core.serializers import ApiErrorSerializer
+from news.models import NewsItem
+from news.serializers import NewsItemSerializer, NewsQuerySerializer
+
+CACHE_SECONDS = 60
+MAX_ITEM_COUNT = 100
+
+
+# In this order the cache stores the compressed body, so a cache hit compresses nothing.
+@method_decorator([cache_page(CACHE_SECONDS), gzip_page], name="dispatch")
+class NewsView(APIView):
+    @extend_schema(
+        operation_id="listNews",
+        parameters=[NewsQuerySerializer],
+        responses={
+            200: NewsItemSerializer(many=True),
+            400: ApiErrorSerializer,
+            503: ApiErrorSerializer,
+        },
+    )
+    def get(self, request: Request) -> Response:
+        """List the newest 100 stories of a category, newest first."""
+        query = NewsQuerySerializer(data=request.query_params)
+        query.is_valid(raise_exception=True)
+
+        items = NewsItem.objects.filter(category=query.validated_data["category"])
+        newest_items = items.order_by("-published_at", "id")[:MAX_ITEM_COUNT]
+
+        response = Response(NewsItemSerializer(newest_items, many=True).data)
+        patch_cache_control(response, public=True)
+        # Django pads gzip output randomly, so the ETag must come from the uncompressed body.
+        response.add_post_render_callback(set_response_etag)
+        return response
