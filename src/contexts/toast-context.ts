@@ -1,0 +1,17 @@
+import { createContext, use } from 'react';
+
+export type ToastOptions = {
+  message: string;
+  tone?: 'success' | 'info' | 'danger';
+  action?: { title: string; onPress: () => void };
+};
+
+export type ShowToast = (options: ToastOptions) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  const showToast = use(ToastContext);
+  if (!showToast) throw new Error('useToast must be called inside ToastProvider.');
+  return showToast;
+}
