@@ -1,0 +1,1 @@
+export { QuickMessagesScreen as default } from '@/screens/quick-messages';

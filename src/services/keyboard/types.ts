@@ -1,0 +1,1 @@
+export type KeyboardServices = Record<string, never>;

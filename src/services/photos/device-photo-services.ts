@@ -1,0 +1,5 @@
+import type { PhotoServices } from './types';
+
+export function createDevicePhotoServices(): PhotoServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PurchaseServices } from './types';
+
+export function createDevicePurchaseServices(): PurchaseServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type PurchaseServices = Record<string, never>;

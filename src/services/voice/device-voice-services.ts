@@ -1,0 +1,5 @@
+import type { VoiceServices } from './types';
+
+export function createDeviceVoiceServices(): VoiceServices {
+  return {};
+}
