@@ -1,0 +1,5 @@
+import type { PhotoServices } from '@/services/photos/types';
+
+export function createFakePhotoServices(): PhotoServices {
+  return {};
+}

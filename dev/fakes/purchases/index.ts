@@ -1,0 +1,5 @@
+import type { PurchaseServices } from '@/services/purchases/types';
+
+export function createFakePurchaseServices(): PurchaseServices {
+  return {};
+}

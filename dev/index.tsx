@@ -1,0 +1,4 @@
+import { registerApp } from '@/register-app';
+import { createDevServices } from './dev-services';
+
+registerApp(createDevServices());
