@@ -1,9 +1,11 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildEmojiData } from './emoji';
+import { buildEnglishData } from './english';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/language');
 const BUILDERS: Record<string, (sourceDirectory: string) => unknown> = {
+  english: buildEnglishData,
   emoji: buildEmojiData,
 };
 
