@@ -1,0 +1,44 @@
+import type { KeyboardIconName } from './icon-name';
+import type { KeyAction, KeyDefinition, KeyPage } from './types';
+
+const WIDE_KEY_WIDTH = 1.5;
+
+const PAGE_LABELS: Record<KeyPage, { text: string; accessibilityLabel: string }> = {
+  letters: { text: 'ABC', accessibilityLabel: 'Letters' },
+  symbols: { text: '?123', accessibilityLabel: 'Symbols' },
+  moreSymbols: { text: '=\\<', accessibilityLabel: 'More symbols' },
+  digits: { text: '123', accessibilityLabel: 'Number pad' },
+};
+
+export function createIconKey(
+  icon: KeyboardIconName,
+  accessibilityLabel: string,
+  action: KeyAction,
+): KeyDefinition {
+  return { action, label: { kind: 'icon', icon }, accessibilityLabel, style: 'function', width: WIDE_KEY_WIDTH };
+}
+
+export function createPageKey(page: KeyPage): KeyDefinition {
+  const { text, accessibilityLabel } = PAGE_LABELS[page];
+  return {
+    action: { type: 'showPage', page },
+    label: { kind: 'title', text },
+    accessibilityLabel,
+    style: 'function',
+    width: WIDE_KEY_WIDTH,
+  };
+}
+
+export const BACKSPACE_KEY = createIconKey('backspace', 'Backspace', { type: 'backspace' });
+
+export const SPACE_KEY: KeyDefinition = {
+  action: { type: 'space' },
+  longPressAction: { type: 'showKeyboardPicker' },
+  label: { kind: 'caption', text: '' },
+  accessibilityLabel: 'Space',
+  style: 'character',
+  width: 'fill',
+};
+
+/** The row below a panel. */
+export const PANEL_ROW = [createPageKey('letters'), SPACE_KEY, BACKSPACE_KEY];
