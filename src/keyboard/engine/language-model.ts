@@ -90,11 +90,10 @@ export class LanguageModel {
   /** Returns up to `limit` words of `range` that may be suggested, likeliest in `context` first. */
   suggestWordIds(range: RowRange, context: WordContext, limit: number): number[] {
     const searchLimit = 2 * limit;
-    const wordIds = new Set([
-      ...context.flatMap((group) => findLikeliestWordIds(group, range, searchLimit)),
-      ...this.findFrequentWordIds(range, searchLimit),
-    ]);
-    return [...wordIds]
+    const wordIds = context.flatMap((group) => findLikeliestWordIds(group, range, searchLimit));
+    // Frequent words only fill gaps: by backoff alone they would follow any word, even themselves.
+    if (new Set(wordIds).size < searchLimit) wordIds.push(...this.findFrequentWordIds(range, searchLimit));
+    return [...new Set(wordIds)]
       .filter((wordId) => !this.isOffensive(wordId))
       .map((wordId) => ({ wordId, logProbability: this.getLogProbability(wordId, context) }))
       .sort((first, second) => second.logProbability - first.logProbability)
