@@ -15,6 +15,8 @@ export const settingsSchema = z.object({
   vibrate: z.boolean(),
   adsRemoved: z.boolean(),
   setupCompleted: z.boolean(),
+  /** The app cannot reach the iOS extension's learned data. The extension clears it when this changes. */
+  learnedDataResetCount: z.number(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -31,6 +33,7 @@ export const DEFAULT_SETTINGS: Settings = {
   vibrate: true,
   adsRemoved: false,
   setupCompleted: false,
+  learnedDataResetCount: 0,
 };
 
 export type SettingsStore = {

@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { ServicesContext } from '@/contexts/services-context';
 import { SETTINGS_STORE } from '@/persistence/settings-store';
@@ -17,4 +18,8 @@ export function renderApp(initialUrl, services = createTestServices()) {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
+}
+
+export async function pressButton(name) {
+  await fireEvent.press(screen.getByRole('button', { name }));
 }

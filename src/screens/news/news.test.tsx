@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createTestServices, renderApp } from '@tests/support/render-app';
+import { createTestServices, pressButton, renderApp } from '@tests/support/render-app';
 
 const HEADLINE = {
   title: 'قومی ٹیم جیت گئی',
@@ -26,10 +26,6 @@ function connectServer() {
 
 function disconnectServer() {
   services.apiClient.defaults.adapter = () => Promise.reject(new Error('Network Error'));
-}
-
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('shows a skeleton during the first load', async () => {

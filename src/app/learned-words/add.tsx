@@ -1,0 +1,1 @@
+export { AddWordScreen as default } from '@/screens/add-word';
