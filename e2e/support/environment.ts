@@ -2,7 +2,7 @@ const appPort = Number(process.env.TAKHTI_E2E_PORT ?? 18_080);
 const apiPort = appPort + 1;
 
 export const APP_URL = `http://localhost:${appPort}`;
-export const API_URL = `http://127.0.0.1:${apiPort}`;
+export const API_URL = `http://localhost:${apiPort}`;
 
 /** The tests empty their database, so it is a sibling of the development one. */
 function getDatabaseUrl() {

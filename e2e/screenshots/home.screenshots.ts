@@ -1,0 +1,34 @@
+import { expect, getButton, openApp, saveScreenshot, setDevSwitch, test } from '../support/app';
+
+test('captures Home in each keyboard status', async ({ page }) => {
+  await openApp(page);
+
+  for (const [status, text] of [
+    ['notEnabled', 'is not enabled'],
+    ['enabled', 'not selected'],
+    ['active', 'is active'],
+  ]) {
+    await setDevSwitch(page, 'keyboardStatus', status);
+    await expect(page.getByText(text)).toBeVisible();
+    await saveScreenshot(page, `home-${status}`);
+  }
+});
+
+for (const platform of ['android', 'ios']) {
+  test(`captures the ${platform} setup steps`, async ({ page }) => {
+    await openApp(page, '/setup', { switches: { platform, keyboardStatus: 'notEnabled' } });
+    await expect(getButton(page, 'Open keyboard settings')).toBeVisible();
+    await saveScreenshot(page, `setup-${platform}-enable`);
+
+    await setDevSwitch(page, 'keyboardStatus', 'enabled');
+    await expect(page.getByLabel('1 of 3 steps done')).toBeVisible();
+    await saveScreenshot(page, `setup-${platform}-select`);
+  });
+}
+
+test('captures an unknown route', async ({ page }) => {
+  await openApp(page, '/unknown');
+
+  await expect(page.getByText('Page not found')).toBeVisible();
+  await saveScreenshot(page, 'not-found');
+});
