@@ -5,3 +5,5 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # CTranslate2 releases the GIL, so other threads serve requests while a translation runs.
 worker_class = "gthread"
 threads = 8
+# Longer than a proxy's usual idle timeout of 60 seconds, so the proxy closes connections first.
+keepalive = 75

@@ -13,6 +13,10 @@ CATEGORIES = ["national", "international", "sports"]
 SOURCES = ["Misaal News", "Roznama Namoona"]
 
 
+def read_headlines(category: str) -> list[str]:
+    return (HEADLINES_DIRECTORY / f"{category}.txt").read_text(encoding="utf-8").splitlines()
+
+
 @dataclass(frozen=True)
 class FakeFeed:
     category: str
@@ -20,8 +24,7 @@ class FakeFeed:
 
     def build_response(self) -> FakeResponse:
         """Return this source's share of the category's headlines; the sources alternate."""
-        path = HEADLINES_DIRECTORY / f"{self.category}.txt"
-        headlines = path.read_text(encoding="utf-8").splitlines()
+        headlines = read_headlines(self.category)
         feed = Rss201rev2Feed(SOURCES[self.source_index], "https://example.com/", "Fictional news")
         for index in range(self.source_index, len(headlines), len(SOURCES)):
             feed.add_item(

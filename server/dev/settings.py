@@ -5,6 +5,7 @@ from datetime import timedelta
 from corsheaders.defaults import default_headers
 
 from config.settings.base import *
+from dev.databases import DEFAULT_DATABASE_URL
 from dev.fake_easypaisa import build_merchant_settings
 from dev.fake_feeds import build_feed_settings
 
@@ -13,7 +14,7 @@ SECRET_KEY = "development-only"
 # A phone on the same network connects by this machine's address.
 ALLOWED_HOSTS = ["*"]
 DATABASES = {
-    "default": build_database_settings(env.str("DATABASE_URL", default="postgres:///takhti_dev"))
+    "default": build_database_settings(env.str("DATABASE_URL", default=DEFAULT_DATABASE_URL))
 }
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]

@@ -21,6 +21,9 @@ UTC_OFFSET_HOURS = {
 }
 UTC_OFFSET_SECONDS = {name: hours * 60 * 60 for name, hours in UTC_OFFSET_HOURS.items()}
 
+# dateutil reverses the sign of "GMT+5", as POSIX does, and rejects "(Pakistan Standard Time)".
+REDUNDANT_ZONE_NAME = re.compile(r"(GMT|UTC)\s*(?=[+-]\d)|\([^()]*\)")
+
 # Supplies the parts that a date omits. A result with this year has no usable year of its own.
 DEFAULT_DATE = datetime(1970, 1, 1, tzinfo=PAKISTAN_TIME_ZONE)
 
@@ -30,7 +33,10 @@ def parse_date(text: str) -> datetime | None:
     starts_with_year = re.match(r"\s*\d{4}", text) is not None
     try:
         date: datetime = parser.parse(
-            text, default=DEFAULT_DATE, dayfirst=not starts_with_year, tzinfos=UTC_OFFSET_SECONDS
+            REDUNDANT_ZONE_NAME.sub("", text),
+            default=DEFAULT_DATE,
+            dayfirst=not starts_with_year,
+            tzinfos=UTC_OFFSET_SECONDS,
         )
         return date.astimezone(UTC) if date.year > DEFAULT_DATE.year else None
     except (ValueError, OverflowError):

@@ -11,6 +11,7 @@ from news.dates import parse_date
 from news.links import normalize_link
 from news.models import MAX_TITLE_LENGTH
 
+NON_TEXT_ELEMENTS = re.compile(r"<br\s*/?>|<(script|style)\b[^<]*</\1>", re.IGNORECASE)
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\ufeff]")
 # feedparser's last resorts for bytes that it cannot decode. Neither can represent Urdu.
 GUESSED_ENCODINGS = {"windows-1252", "iso-8859-2"}
@@ -62,5 +63,5 @@ def _parse_entry(entry: feedparser.FeedParserDict) -> Story | None:
 
 
 def _convert_to_plain_text(markup: str) -> str:
-    text = html.unescape(strip_tags(markup.replace("<br", " <br")))
+    text = html.unescape(strip_tags(NON_TEXT_ELEMENTS.sub(" ", markup)))
     return " ".join(CONTROL_CHARACTERS.sub(" ", text).split())

@@ -19,7 +19,9 @@ UNKNOWN_OUTCOME_BACKOFF_RATIO = 0.05
 
 
 def compute_next_check_time(payment: Payment, *, now: datetime) -> datetime | None:
-    """Back off in proportion to the payment's age. Return `None` once its status is final."""
+    """Check a pending payment on every run, then back off by age. `None` means no more checks."""
+    if payment.status == PaymentStatus.PENDING:
+        return now
     age = now - payment.created_at
     if age > _get_reconciliation_period(payment):
         return None

@@ -36,7 +36,7 @@ class OpusMtTranslator:
             batch,
             beam_size=BEAM_SIZE,
             # Bounds the time spent when the model repeats itself instead of ending the sentence.
-            max_decoding_length=2 * max(map(len, batch)) + 10,
+            max_decoding_length=2 * max(map(len, batch), default=0) + 10,
             disable_unk=True,
         )
         return " ".join(self._target_tokenizer.decode(result.hypotheses[0]) for result in results)

@@ -12,7 +12,7 @@ MAX_SEGMENT_WORD_COUNT = 40
 
 STRAIGHT_QUOTES = str.maketrans("‘’‚‛“”„‟«»", "''''" + '""""""')
 CONTROL_CHARACTERS = re.compile(
-    r"[\x00-\x1f\x7f-\x9f\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]"
+    r"[\x00-\x1f\x7f-\x9f\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffd]"
 )
 SENTENCE_END = re.compile(
     r"""

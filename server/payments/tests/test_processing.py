@@ -1,0 +1,325 @@
+import json
+import logging
+from datetime import timedelta
+
+import pytest
+from django.utils import timezone
+
+from dev.fake_easypaisa import build_merchant_settings, build_reply
+from dev.fake_http_server import FakeResponse, build_json_response
+from payments import tasks
+from payments.models import Payment
+from payments.tests.support import (
+    ACCOUNT,
+    MASKED_ACCOUNT,
+    PAID,
+    PENDING,
+    build_failure,
+    create_payment,
+    delete_queued_jobs,
+    get_result,
+    run_queued_jobs,
+)
+
+UNUSABLE_REPLIES = {
+    "html": FakeResponse(f"<html>Error for {ACCOUNT}</html>".encode()),
+    "empty": FakeResponse(),
+    "invalid-utf-8": FakeResponse(b'{"responseCode": "\xff"}'),
+    "array": build_json_response([]),
+    "no-code": build_json_response({"transactionStatus": "PAID"}),
+    "invalid-code": build_json_response({"responseCode": ACCOUNT}),
+    "success-code-only": build_reply("0000"),
+    "system-error": build_reply("0001"),
+    "unknown-order": build_reply("0003"),
+    "bad-gateway": FakeResponse(status=502),
+}
+
+
+@pytest.fixture
+def reconcile_after(time_machine):
+    def reconcile_after(**duration):
+        time_machine.move_to(timezone.now() + timedelta(**duration))
+        tasks.reconcile_payments(timestamp=0)
+        run_queued_jobs()
+
+    return reconcile_after
+
+
+@pytest.fixture
+def replace_provider(settings, start_server):
+    def replace_provider(handler):
+        settings.EASYPAISA_MERCHANT = build_merchant_settings(start_server(handler).url)
+
+    return replace_provider
+
+
+def build_paid_handler(**overrides):
+    def handle_request(request):
+        order_id = json.loads(request.body)["orderId"]
+        fields = {"orderId": order_id, "transactionStatus": "PAID", "transactionAmount": "300.00"}
+        return build_reply("0000", **{**fields, **overrides})
+
+    return handle_request
+
+
+def process_payment():
+    ref = create_payment()
+    run_queued_jobs()
+    return ref
+
+
+@pytest.mark.parametrize(
+    ("outcome", "expected_result"),
+    [
+        ("paid", PAID),
+        ("low_balance", build_failure("low_balance")),
+        ("no_account", build_failure("no_account")),
+        ("failed", build_failure("declined")),
+        ("reversed", build_failure("reversed")),
+        ("paid_late", PENDING),
+    ],
+)
+def test_reports_the_provider_outcome(fake_easypaisa, outcome, expected_result):
+    fake_easypaisa.set_outcome(outcome)
+
+    assert get_result(process_payment()) == expected_result
+
+
+def test_sends_requests_in_the_provider_format(replace_provider):
+    requests = []
+    replace_provider(lambda request: requests.append(request) or build_reply("0000"))
+
+    ref = process_payment()
+
+    initiation, inquiry = requests
+    assert initiation.headers["Credentials"] == "ZmFrZS1tZXJjaGFudDpmYWtlLXBhc3N3b3Jk"
+    assert json.loads(initiation.body) == {
+        "orderId": ref,
+        "storeId": "12345",
+        "transactionAmount": "300.00",
+        "transactionType": "MA",
+        "mobileAccountNo": ACCOUNT,
+        "emailAddress": "payments@example.com",
+    }
+    assert json.loads(inquiry.body) == {
+        "orderId": ref,
+        "storeId": "12345",
+        "accountNum": "987654321",
+    }
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_result"),
+    [
+        ("FAILED", build_failure("declined")),
+        ("BLOCKED", build_failure("declined")),
+        ("EXPIRED", build_failure("expired")),
+        ("PENDING", PENDING),
+        ("UNDOCUMENTED", PENDING),
+    ],
+)
+def test_code_0000_does_not_mean_paid(replace_provider, status, expected_result):
+    replace_provider(build_paid_handler(transactionStatus=status))
+
+    assert get_result(process_payment()) == expected_result
+
+
+@pytest.mark.parametrize("amount", ["300.00", "300", 300, 300.0])
+def test_accepts_the_amount_as_a_string_or_a_number(replace_provider, amount):
+    replace_provider(build_paid_handler(transactionAmount=amount))
+
+    assert get_result(process_payment()) == PAID
+
+
+def test_paid_inquiry_for_another_amount_is_a_failure(replace_provider):
+    replace_provider(build_paid_handler(transactionAmount="3.00"))
+
+    assert get_result(process_payment()) == build_failure("amount_mismatch")
+
+
+@pytest.mark.parametrize(
+    "overrides", [{"orderId": "OTHER"}, {"transactionAmount": None}, {"transactionAmount": "NaN"}]
+)
+def test_ignores_a_paid_inquiry_without_this_order_and_an_amount(replace_provider, overrides):
+    replace_provider(build_paid_handler(**overrides))
+
+    assert get_result(process_payment()) == PENDING
+
+
+@pytest.mark.parametrize("reply", UNUSABLE_REPLIES)
+def test_unusable_replies_leave_the_payment_pending(replace_provider, reconcile_after, reply):
+    replace_provider(lambda request: UNUSABLE_REPLIES[reply])
+    ref = process_payment()
+
+    reconcile_after(seconds=5)
+
+    assert get_result(ref) == PENDING
+
+
+def test_inquiry_confirms_a_payment_after_a_malformed_reply(replace_provider, reconcile_after):
+    replace_provider(lambda request: UNUSABLE_REPLIES["html"])
+    ref = process_payment()
+
+    replace_provider(build_paid_handler())
+    reconcile_after(seconds=5)
+
+    assert get_result(ref) == PAID
+
+
+def test_initiation_timeout_leaves_the_payment_pending(fake_easypaisa, settings):
+    settings.EASYPAISA_INITIATE_TIMEOUT_SECONDS = 0.1
+    fake_easypaisa.set_outcome("never_answers")
+
+    assert get_result(process_payment()) == PENDING
+
+
+def test_rejected_credentials_fail_the_payment_and_are_logged(settings, caplog):
+    settings.EASYPAISA_MERCHANT = {**settings.EASYPAISA_MERCHANT, "password": "wrong"}
+
+    assert get_result(process_payment()) == build_failure("unavailable")
+    assert "0010 (invalid credentials)" in caplog.text
+
+
+def test_pending_payment_times_out_after_three_minutes(fake_easypaisa, reconcile_after):
+    fake_easypaisa.set_outcome("paid_late")
+    ref = process_payment()
+
+    reconcile_after(minutes=3)
+
+    assert get_result(ref) == build_failure("timeout")
+
+
+def test_late_paid_overrides_a_timeout(fake_easypaisa, reconcile_after):
+    fake_easypaisa.set_outcome("paid_late")
+    ref = process_payment()
+    reconcile_after(minutes=3)
+    reconcile_after(days=30)
+
+    fake_easypaisa.set_outcome("paid")
+    reconcile_after(days=1)
+
+    assert get_result(ref) == PAID
+
+
+def test_late_paid_overrides_a_refusal(fake_easypaisa, reconcile_after):
+    fake_easypaisa.set_outcome("failed")
+    ref = process_payment()
+
+    fake_easypaisa.orders[ref].status = "PAID"
+    reconcile_after(minutes=1)
+
+    assert get_result(ref) == PAID
+
+
+def test_failed_inquiry_keeps_the_specific_reason(fake_easypaisa, reconcile_after):
+    fake_easypaisa.set_outcome("low_balance")
+    ref = process_payment()
+
+    reconcile_after(minutes=5)
+
+    assert get_result(ref) == build_failure("low_balance")
+
+
+@pytest.mark.parametrize("status", ["PENDING", "FAILED", "EXPIRED"])
+def test_paid_payment_stays_paid(fake_easypaisa, reconcile_after, status):
+    ref = process_payment()
+
+    fake_easypaisa.orders[ref].status = status
+    reconcile_after(minutes=5)
+
+    assert get_result(ref) == PAID
+
+
+def test_reversal_fails_a_paid_payment(fake_easypaisa, reconcile_after):
+    ref = process_payment()
+    reconcile_after(days=30)
+
+    fake_easypaisa.set_outcome("reversed")
+    reconcile_after(days=1)
+
+    assert get_result(ref) == build_failure("reversed")
+
+
+def test_stale_paid_inquiry_does_not_undo_a_reversal(fake_easypaisa):
+    fake_easypaisa.set_outcome("reversed")
+    ref = process_payment()
+
+    fake_easypaisa.orders[ref].status = "PAID"
+    tasks.inquire_payment.defer(payment_id=Payment.objects.get().pk)
+    run_queued_jobs()
+
+    assert get_result(ref) == build_failure("reversed")
+
+
+def test_reconciliation_ends_after_90_days(reconcile_after):
+    process_payment()
+
+    reconcile_after(days=90)
+
+    assert Payment.objects.get().next_check_at is None
+
+
+def test_reconciliation_continues_when_switched_off(fake_easypaisa, reconcile_after, settings):
+    fake_easypaisa.set_outcome("paid_late")
+    ref = process_payment()
+
+    settings.EASYPAISA_ENABLED = False
+    fake_easypaisa.set_outcome("paid")
+    reconcile_after(seconds=5)
+
+    assert get_result(ref) == PAID
+
+
+def test_duplicate_job_does_not_call_the_provider_again(fake_easypaisa):
+    fake_easypaisa.set_outcome("paid_late")
+    process_payment()
+
+    tasks.initiate_payment.defer(payment_id=Payment.objects.get().pk)
+    run_queued_jobs()
+
+    assert fake_easypaisa.initiation_count == 1
+
+
+def test_reconciliation_initiates_a_payment_whose_job_was_lost(reconcile_after):
+    ref = create_payment()
+    delete_queued_jobs()
+
+    reconcile_after(seconds=5)
+
+    assert get_result(ref) == PAID
+
+
+def test_does_not_prompt_the_customer_after_a_long_worker_outage(fake_easypaisa, reconcile_after):
+    ref = create_payment()
+
+    reconcile_after(minutes=10)
+
+    assert get_result(ref) == build_failure("unavailable")
+    assert fake_easypaisa.initiation_count == 0
+
+
+def test_masks_the_account_of_an_initiated_payment():
+    process_payment()
+
+    assert Payment.objects.get().account == MASKED_ACCOUNT
+
+
+def test_masks_the_account_of_a_payment_that_was_never_initiated(reconcile_after):
+    create_payment()
+
+    reconcile_after(minutes=10)
+
+    assert Payment.objects.get().account == MASKED_ACCOUNT
+
+
+@pytest.mark.parametrize("reply", ["html", "invalid-code"])
+def test_logs_neither_the_account_nor_the_ref(replace_provider, reconcile_after, caplog, reply):
+    caplog.set_level(logging.DEBUG)
+    replace_provider(lambda request: UNUSABLE_REPLIES[reply])
+
+    ref = process_payment()
+    reconcile_after(minutes=3)
+
+    assert "unknown outcome" in caplog.text
+    assert ACCOUNT not in caplog.text
+    assert ref not in caplog.text
