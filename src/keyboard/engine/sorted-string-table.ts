@@ -46,6 +46,10 @@ export class SortedStringTable {
     return { start: this.findFirstRowFrom(prefix), end: this.findFirstRowFrom(`${prefix}\uFFFF`) };
   }
 
+  hasRowEndingWith({ start, end }: RowRange, suffix: string): boolean {
+    return this.text.slice(this.rowOffsets[start], this.rowOffsets[end]).includes(suffix + ROW_TERMINATOR);
+  }
+
   /**
    * Returns the first row from `start` whose character at `column` is at least `charCode`, or `end`.
    * The rows must share their first `column` characters. This walks the table as a trie: the child for

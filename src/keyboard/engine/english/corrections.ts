@@ -1,6 +1,6 @@
 import { UNKNOWN_WORD_ID, type LanguageModel, type WordContext } from '../language-model';
 import { getEditCost } from './edit-cost';
-import { findSimilarRows, type EditLimits } from './edit-search';
+import { findSimilarRows } from './edit-search';
 import type { Suggestion } from './suggestion';
 
 export type Correction = Suggestion & {
@@ -8,24 +8,23 @@ export type Correction = Suggestion & {
   logFrequency: number;
 };
 
-const ONE_EDIT: EditLimits = { maxEditCount: 1, fixedPrefixLength: 0 };
-const TWO_EDITS: EditLimits = { maxEditCount: 2, fixedPrefixLength: 2 };
+const MAX_EDIT_COUNT = 2;
+/** From this length, a two-edit search is fast enough with only the first letter fixed. */
+const LONG_WORD_LENGTH = 8;
 const RERANKED_WORD_COUNT = 8;
 const MISSING_SPACE_COST = 1;
 
 /** Returns `key` if it is a word, and the commonest inoffensive words within two edits of it. */
 export function findCorrections(model: LanguageModel, key: string, context: WordContext): Correction[] {
-  const nearestWordIds = findSimilarRows(model.words, key, ONE_EDIT);
-  const wordIds = nearestWordIds.length > 0 ? nearestWordIds : findSimilarRows(model.words, key, TWO_EDITS);
   const typedWordId = model.findWordId(key);
   const createCorrection = (wordId: number): Correction => ({
     key: model.getWord(wordId),
     logProbability: model.getLogProbability(wordId, context),
-    cost: getEditCost(key, model.getWord(wordId), TWO_EDITS.maxEditCount),
+    cost: getEditCost(key, model.getWord(wordId), MAX_EDIT_COUNT),
     logFrequency: model.getLogProbability(wordId),
   });
 
-  const corrections = wordIds
+  const corrections = findNearestWordIds(model, key)
     .filter((wordId) => wordId !== typedWordId && !model.isOffensive(wordId))
     .map((wordId) => ({ wordId, logFrequency: model.getLogProbability(wordId) }))
     .sort((first, second) => second.logFrequency - first.logFrequency)
@@ -35,12 +34,21 @@ export function findCorrections(model: LanguageModel, key: string, context: Word
   return [...corrections, ...findSplits(model, key, context)];
 }
 
+function findNearestWordIds({ words }: LanguageModel, key: string): number[] {
+  const wordIds = findSimilarRows(words, key, { maxEditCount: 1, fixedPrefixLength: 0 });
+  if (wordIds.length > 0) return wordIds;
+  const fixedPrefixLength = key.length >= LONG_WORD_LENGTH ? 1 : 2;
+  return findSimilarRows(words, key, { maxEditCount: MAX_EDIT_COUNT, fixedPrefixLength });
+}
+
 /** Returns the known bigrams that equal `key` with a space inserted. */
 function findSplits(model: LanguageModel, key: string, context: WordContext): Correction[] {
   const splits: Correction[] = [];
   for (let index = 1; index < key.length; index++) {
-    const firstWordId = model.findWordId(key.slice(0, index));
-    if (firstWordId === UNKNOWN_WORD_ID || model.isOffensive(firstWordId)) continue;
+    const firstWord = key.slice(0, index);
+    const { start: firstWordId, end } = model.words.findPrefixRange(firstWord);
+    if (firstWordId === end) break;
+    if (model.getWord(firstWordId) !== firstWord || model.isOffensive(firstWordId)) continue;
     const secondWordId = model.findWordId(key.slice(index));
     if (secondWordId === UNKNOWN_WORD_ID || model.isOffensive(secondWordId)) continue;
     const secondContext = model.findContextByIds([firstWordId]);
@@ -48,7 +56,7 @@ function findSplits(model: LanguageModel, key: string, context: WordContext): Co
 
     const secondLogProbability = model.getLogProbability(secondWordId, secondContext);
     splits.push({
-      key: `${key.slice(0, index)} ${key.slice(index)}`,
+      key: `${firstWord} ${key.slice(index)}`,
       logProbability: model.getLogProbability(firstWordId, context) + secondLogProbability,
       cost: MISSING_SPACE_COST,
       logFrequency: model.getLogProbability(firstWordId) + secondLogProbability,
