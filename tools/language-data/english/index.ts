@@ -5,7 +5,7 @@ import { packProbabilities } from '@/keyboard/engine/packed-probabilities';
 import { joinRows } from '@/keyboard/engine/sorted-string-table';
 import { buildLanguageModel, mixWordFrequencies, type Corpus } from '../build-language-model';
 import { selectTopKeys, type Counts } from '../counts';
-import { readLines, readRows } from '../source-files';
+import { readLines, readRows, readTable } from '../source-files';
 import { readCorpora, splitSentences } from './corpora';
 import { readEnglishTable } from './read-english-table';
 import { readWordList } from './word-list';
@@ -58,8 +58,9 @@ function buildTokenTables(
   wordFrequencies: Counts,
 ): Pick<EnglishData, 'romanUrduTokens' | 'unlistedTokens' | 'unlistedTokenProbabilities'> {
   const isUnlisted = (key: string): boolean => isWordKey(key) && !wordFrequencies.has(key);
+  const names = readTable('names.tsv').map(([romanSpelling]) => romanSpelling);
   const romanUrduTokens = new Set(
-    selectTopKeys(romanTokenCounts, PROTECTED_ROMAN_TOKEN_COUNT).filter(isUnlisted),
+    [...selectTopKeys(romanTokenCounts, PROTECTED_ROMAN_TOKEN_COUNT), ...names].filter(isUnlisted),
   );
   const frequencies = mixWordFrequencies([
     ...corpora,

@@ -12,7 +12,7 @@ export type EnglishData = {
   spellings: string;
   /** A sorted string table of `key replacement`: contractions and common typos. */
   replacements: string;
-  /** A sorted string table of the commonest Roman Urdu tokens. */
+  /** A sorted string table of the commonest Roman Urdu tokens and names. */
   romanUrduTokens: string;
   /** A sorted string table of other tokens that the corpora hold and the dictionary does not. */
   unlistedTokens: string;

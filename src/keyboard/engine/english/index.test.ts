@@ -77,6 +77,10 @@ test('keeps the capital of a word corrected at a sentence start', () => {
   expect(getCorrection('Recieve', { previousWords: [] })).toBe('Receive');
 });
 
+test('does not replace a Pakistani name at a sentence start', () => {
+  expect(getCorrection('Fariha', { previousWords: [] })).toBeNull();
+});
+
 test('does not replace an acronym at a sentence start', () => {
   expect(getCorrection('WAPDA', { previousWords: [] })).toBeNull();
 });
