@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { Text, TextInput, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { DiscardSheet } from '@/components/DiscardSheet';
 import { FormField } from '@/components/FormField';
+import { PlainTextInput } from '@/components/PlainTextInput';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { UrduTextInput } from '@/components/UrduTextInput';
-import { colors } from '@/styles/colors';
 import { useAddWordViewModel } from './use-add-word-view-model';
 
 export function AddWordScreen(): ReactElement {
@@ -24,17 +24,13 @@ export function AddWordScreen(): ReactElement {
       <ScreenScrollView>
         <Card className="gap-3">
           <FormField label="When I type" error={errors.roman?.[0]}>
-            <TextInput
+            <PlainTextInput
               aria-label="When I type"
               placeholder="sana"
-              placeholderTextColor={colors.muted}
-              selectionColor={colors.accent}
               // Takhti leaves an e-mail field in Latin letters.
               inputMode="email"
               autoComplete="off"
-              autoCapitalize="none"
-              autoCorrect={false}
-              className="min-h-12 px-4 text-[17px] text-white"
+              className="px-4"
               value={form.roman}
               onChangeText={(roman) => handleFormChange({ roman })}
             />

@@ -2,6 +2,7 @@ import { useRef, type ComponentRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { PlainTextInput } from '@/components/PlainTextInput';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { ScreenTitle } from '@/components/ScreenTitle';
@@ -46,6 +47,13 @@ export function SetupScreen(): ReactElement {
           <Button title="Open keyboard settings" onPress={handleEnable} />
         </StepCard>
         <StepCard number={2} title="Select Takhti" hint={instructions.selectHint} state={stepStates.select}>
+          {instructions.needsFieldToSelect && (
+            <PlainTextInput
+              aria-label="Open the keyboard"
+              placeholder="Tap here"
+              className="rounded-control bg-background px-4"
+            />
+          )}
           <Button title={instructions.selectButtonTitle} onPress={handleSelect} />
         </StepCard>
         <StepCard

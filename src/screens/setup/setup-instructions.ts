@@ -4,6 +4,8 @@ export type SetupInstructions = {
   urduPrivacyNote: string;
   selectHint: string;
   selectButtonTitle: string;
+  /** iOS switches keyboards only while a text field has focus. */
+  needsFieldToSelect: boolean;
 };
 
 export const SETUP_INSTRUCTIONS: Record<'android' | 'ios', SetupInstructions> = {
@@ -15,12 +17,14 @@ export const SETUP_INSTRUCTIONS: Record<'android' | 'ios', SetupInstructions> = 
       'اینڈرائیڈ ہر کی بورڈ کے بارے میں خبردار کرتا ہے کہ وہ آپ کی تحریر جمع کر سکتا ہے۔ تختی سے لکھا ہوا کوئی لفظ آپ کے فون سے باہر نہیں جاتا۔',
     selectHint: 'Pick Takhti as the keyboard to type with',
     selectButtonTitle: 'Choose keyboard',
+    needsFieldToSelect: false,
   },
   ios: {
     enableHint: 'In Settings, tap Keyboards and turn on Takhti',
     privacyNote: 'Takhti works without Full Access. Nothing you type with it leaves your phone.',
     urduPrivacyNote: 'تختی کو مکمل رسائی کی ضرورت نہیں۔ اس سے لکھا ہوا کوئی لفظ آپ کے فون سے باہر نہیں جاتا۔',
-    selectHint: 'In any text box, hold the globe key and pick Takhti',
+    selectHint: 'Tap the box, hold the globe key and pick Takhti',
     selectButtonTitle: 'I’ve selected Takhti',
+    needsFieldToSelect: true,
   },
 };

@@ -10,7 +10,7 @@ type ActiveKeyboardCardProps = { text: string; onChangeText: (text: string) => v
 
 export function ActiveKeyboardCard({ text, onChangeText, onCopy }: ActiveKeyboardCardProps): ReactElement {
   return (
-    <GradientCard className="gap-1">
+    <GradientCard className="gap-2">
       <View className="flex-row items-center gap-2">
         <Icon name="checkmark-circle" size={20} color="success" />
         <Text className="flex-1 text-body font-bold text-white">Keyboard is active</Text>

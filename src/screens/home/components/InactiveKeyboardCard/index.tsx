@@ -33,7 +33,7 @@ export function InactiveKeyboardCard({
   const { title, urduPrompt, stepTitle } = TEXT_BY_STATUS[status];
 
   return (
-    <GradientCard className="gap-1">
+    <GradientCard className="gap-2">
       <View className="flex-row items-center gap-2">
         <Icon name="alert-circle" size={20} color="warning" />
         <Text className="flex-1 text-body font-bold text-white">{title}</Text>
