@@ -16,6 +16,7 @@ export function SettingsScreen(): ReactElement {
     settings,
     modeOptions,
     learnedWordCount,
+    vibrationNote,
     isClearSheetOpen,
     handleSettingsChange,
     handleUrduLayoutChange,
@@ -74,6 +75,7 @@ export function SettingsScreen(): ReactElement {
           />
           <SwitchRow
             title="Vibration"
+            description={vibrationNote}
             icon="phone-portrait-outline"
             value={settings.vibrate}
             onValueChange={(vibrate) => handleSettingsChange({ vibrate })}

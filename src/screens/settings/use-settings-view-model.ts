@@ -14,6 +14,7 @@ type SettingsViewModel = {
   modeOptions: readonly SettingOption<KeyboardMode>[];
   /** Null on iOS, where the app cannot read the keyboard extension's learned words. */
   learnedWordCount: number | null;
+  vibrationNote: string | undefined;
   isClearSheetOpen: boolean;
   handleSettingsChange: (changes: Partial<Settings>) => void;
   handleUrduLayoutChange: (isEnabled: boolean) => void;
@@ -31,6 +32,7 @@ export function useSettingsViewModel(): SettingsViewModel {
   const userWordStore = useStore(USER_WORD_STORE);
   const wordCount = useSyncExternalStore(userWordStore.subscribe, () => userWordStore.getWords().length);
   const [isClearSheetOpen, setIsClearSheetOpen] = useState(false);
+  const isIos = keyboardStatus.platform === 'ios';
 
   function handleUrduLayoutChange(isEnabled: boolean): void {
     const losesDefaultMode = !isEnabled && settings.defaultMode === 'urdu';
@@ -50,7 +52,9 @@ export function useSettingsViewModel(): SettingsViewModel {
   return {
     settings,
     modeOptions: MODE_OPTIONS.filter((option) => settings.urduLayoutEnabled || option.value !== 'urdu'),
-    learnedWordCount: keyboardStatus.platform === 'ios' ? null : wordCount,
+    learnedWordCount: isIos ? null : wordCount,
+    // iOS gives no haptics to a keyboard extension without Full Access.
+    vibrationNote: isIos ? 'Only inside the Takhti app' : undefined,
     isClearSheetOpen,
     handleSettingsChange: updateSettings,
     handleUrduLayoutChange,
