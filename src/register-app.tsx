@@ -1,17 +1,20 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { ExpoRoot } from 'expo-router';
+import type * as AppRootModule from './app-root';
 import { ServicesContext } from './contexts/services-context';
 import type { Services } from './services/services';
 import './styles/global.css';
 
-const routeContext = require.context('./app', true, /\.tsx$/);
-
 export function registerApp(services: Services): void {
   services.startKeyboardHost(services);
-  registerRootComponent(() => (
-    <ServicesContext value={services}>
-      <ExpoRoot context={routeContext} />
-    </ServicesContext>
-  ));
+  registerRootComponent(() => {
+    // Android also runs this bundle for the keyboard alone, which must not load the router.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const { AppRoot }: typeof AppRootModule = require('./app-root');
+    return (
+      <ServicesContext value={services}>
+        <AppRoot />
+      </ServicesContext>
+    );
+  });
 }
