@@ -2,9 +2,11 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildEmojiData } from './emoji';
 import { buildEnglishData } from './english';
+import { buildUrduData } from './urdu';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/language');
 const BUILDERS: Record<string, (sourceDirectory: string) => unknown> = {
+  urdu: buildUrduData,
   english: buildEnglishData,
   emoji: buildEmojiData,
 };

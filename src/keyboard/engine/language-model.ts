@@ -78,6 +78,13 @@ export class LanguageModel {
     return Math.log(probability);
   }
 
+  /** Returns log P(word | context) − log P(word). `wordId` can be `UNKNOWN_WORD_ID`. */
+  getContextGain(wordId: number, context: WordContext): number {
+    return wordId === UNKNOWN_WORD_ID
+      ? context.reduce((gain, { backoffWeight }) => gain + Math.log(backoffWeight), 0)
+      : this.getLogProbability(wordId, context) - readLogProbability(this.data.wordProbabilities, wordId);
+  }
+
   hasBigram(wordId: number, context: WordContext): boolean {
     return context.length > 0 && getNgramProbability(context[0], wordId) > 0;
   }

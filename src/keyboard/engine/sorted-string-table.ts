@@ -14,6 +14,7 @@ export function joinRows(rows: readonly string[]): string {
 /** Sorted rows kept in one string, which takes about a tenth of the memory of a Map. */
 export class SortedStringTable {
   readonly rowCount: number;
+  private readonly allRows: RowRange;
   private readonly text: string;
   private readonly rowOffsets: Uint32Array;
 
@@ -25,6 +26,7 @@ export class SortedStringTable {
     this.text = text;
     this.rowOffsets = new Uint32Array(rowOffsets);
     this.rowCount = rowOffsets.length - 1;
+    this.allRows = { start: 0, end: this.rowCount };
   }
 
   getRow(rowIndex: number): string {
@@ -37,13 +39,16 @@ export class SortedStringTable {
   }
 
   /** Returns the index of `row`, or -1. */
-  findRow(row: string): number {
-    const rowIndex = this.findFirstRowFrom(row);
-    return rowIndex < this.rowCount && this.getRow(rowIndex) === row ? rowIndex : -1;
+  findRow(row: string, range: RowRange = this.allRows): number {
+    const rowIndex = this.findFirstRowFrom(row, range);
+    return rowIndex < range.end && this.getRow(rowIndex) === row ? rowIndex : -1;
   }
 
-  findPrefixRange(prefix: string): RowRange {
-    return { start: this.findFirstRowFrom(prefix), end: this.findFirstRowFrom(`${prefix}\uFFFF`) };
+  findPrefixRange(prefix: string, range: RowRange = this.allRows): RowRange {
+    return {
+      start: this.findFirstRowFrom(prefix, range),
+      end: this.findFirstRowFrom(`${prefix}\uFFFF`, range),
+    };
   }
 
   hasRowEndingWith({ start, end }: RowRange, suffix: string): boolean {
@@ -65,10 +70,8 @@ export class SortedStringTable {
     return start;
   }
 
-  private findFirstRowFrom(key: string): number {
+  private findFirstRowFrom(key: string, { start, end }: RowRange): number {
     const { text, rowOffsets } = this;
-    let start = 0;
-    let end = this.rowCount;
     while (start < end) {
       const middle = (start + end) >> 1;
       if (text.slice(rowOffsets[middle], rowOffsets[middle + 1] - 1) < key) start = middle + 1;

@@ -1,0 +1,18 @@
+import type { LanguageModelData } from '../language-model';
+import type { PackedIntegers } from '../packed-integers';
+import type { LexiconData } from './lexicon';
+import type { PairModelData } from './pair-model';
+
+/** Nats per unit of `letterCosts`. */
+export const LETTER_COST_STEP = 0.05;
+
+/** The content of `assets/language/urdu.json`. */
+export type UrduData = {
+  languageModel: LanguageModelData;
+  /** For each word id, −log P(urdu) under the pair model: how unusual the word's letters are. */
+  letterCosts: PackedIntegers;
+  pairModel: PairModelData;
+  lexicon: LexiconData;
+  /** A sorted string table whose rows are Roman tokens joined with spaces, a tab, and the Urdu text. */
+  phrases: string;
+};

@@ -1,0 +1,100 @@
+import { UNKNOWN_WORD_ID } from '../language-model';
+import { ROW_END_CHAR_CODE, type SortedStringTable } from '../sorted-string-table';
+import type { PairModel, Transition } from './pair-model';
+import { BEAM } from './weights';
+
+/** An Urdu spelling of a whole token. `logProbability` is log P(roman, urdu) under the pair model. */
+export type DecodedWord = { text: string; wordId: number; logProbability: number };
+
+type Hypothesis = {
+  text: string;
+  state: number;
+  logProbability: number;
+  /** What the beam is ordered by: `logProbability`, less a penalty if no word starts with `text`. */
+  priority: number;
+  /** The ids of the words that start with `text`. */
+  startWordId: number;
+  endWordId: number;
+};
+
+/** Beam search over the pair model, guided by the word list. */
+export class Decoder {
+  private readonly pairModel: PairModel;
+  private readonly words: SortedStringTable;
+  /** `beams[n]` is the beam after `n` letters of `lastToken`, so that a key costs one step. */
+  private readonly beams: Hypothesis[][];
+  private lastToken = '';
+
+  constructor(pairModel: PairModel, words: SortedStringTable) {
+    this.pairModel = pairModel;
+    this.words = words;
+    const state = pairModel.startState;
+    this.beams = [
+      [{ text: '', state, logProbability: 0, priority: 0, startWordId: 0, endWordId: words.rowCount }],
+    ];
+  }
+
+  /** `token` holds only the letters a–z. */
+  decodeToken(token: string): DecodedWord[] {
+    let sharedLength = 0;
+    while (sharedLength < token.length && token[sharedLength] === this.lastToken[sharedLength])
+      sharedLength++;
+    for (let index = sharedLength; index < token.length; index++) {
+      this.beams[index + 1] = this.extendBeam(this.beams[index], token[index]);
+    }
+    this.lastToken = token;
+    return this.finishBeam(this.beams[token.length]);
+  }
+
+  private extendBeam(beam: readonly Hypothesis[], letter: string): Hypothesis[] {
+    const extensions: Hypothesis[] = [];
+    let minPriority = -Infinity;
+    for (const hypothesis of beam) {
+      const minLogProbability = minPriority - hypothesis.priority;
+      for (const transition of this.pairModel.findTransitions(hypothesis.state, letter, minLogProbability)) {
+        if (hypothesis.priority + transition.logProbability < minPriority) continue;
+        const extension = this.extendHypothesis(hypothesis, transition);
+        if (extension.priority < minPriority) continue;
+        extensions.push(extension);
+        minPriority = Math.max(minPriority, extension.priority - BEAM.maxGap);
+      }
+    }
+    return extensions
+      .filter(({ priority }) => priority >= minPriority)
+      .sort((first, second) => second.priority - first.priority)
+      .slice(0, BEAM.width);
+  }
+
+  private extendHypothesis(hypothesis: Hypothesis, transition: Transition): Hypothesis {
+    const { urduLetters, nextState: state } = transition;
+    let { startWordId, endWordId } = hypothesis;
+    for (let index = 0; index < urduLetters.length && startWordId < endWordId; index++) {
+      const column = hypothesis.text.length + index;
+      const charCode = urduLetters.charCodeAt(index);
+      startWordId = this.words.findLowerBound(startWordId, endWordId, column, charCode);
+      endWordId = this.words.findLowerBound(startWordId, endWordId, column, charCode + 1);
+    }
+    const logProbability = hypothesis.logProbability + transition.logProbability;
+    const priority = startWordId < endWordId ? logProbability : logProbability - BEAM.unknownPrefixPenalty;
+    return { text: hypothesis.text + urduLetters, state, logProbability, priority, startWordId, endWordId };
+  }
+
+  /** Ends each hypothesis, and sums the alignments that spell the same text. */
+  private finishBeam(beam: readonly Hypothesis[]): DecodedWord[] {
+    const wordByText = new Map<string, DecodedWord>();
+    for (const hypothesis of beam) {
+      const { text, state, startWordId, endWordId } = hypothesis;
+      if (text === '') continue;
+      const logProbability = hypothesis.logProbability + this.pairModel.getEndLogProbability(state);
+      const word = wordByText.get(text);
+      if (word) {
+        word.logProbability += Math.log1p(Math.exp(logProbability - word.logProbability));
+        continue;
+      }
+      const isWord =
+        startWordId < endWordId && this.words.getCharCode(startWordId, text.length) === ROW_END_CHAR_CODE;
+      wordByText.set(text, { text, wordId: isWord ? startWordId : UNKNOWN_WORD_ID, logProbability });
+    }
+    return [...wordByText.values()];
+  }
+}

@@ -1,0 +1,76 @@
+import type { LanguageModel } from '../language-model';
+import { readInteger, type PackedIntegers } from '../packed-integers';
+import { findLikeliestIndexes, readLogProbability, type PackedProbabilities } from '../packed-probabilities';
+import { SortedStringTable } from '../sorted-string-table';
+
+/** The Roman tokens whose readings are known from labels or counts. */
+export type LexiconData = {
+  /** A sorted string table. A token's id is its row index. */
+  tokens: string;
+  tokenProbabilities: PackedProbabilities;
+  /** For each token, the index of its first reading, and then the reading count. */
+  offsets: PackedIntegers;
+  /** For each reading, a word id, or the word count plus a row index of `compounds`. */
+  textIds: PackedIntegers;
+  /** P(urdu | roman), highest first. */
+  probabilities: PackedProbabilities;
+  /** A sorted string table of the readings that hold several words. */
+  compounds: string;
+};
+
+/** Urdu text that a Roman token can stand for, with its words' ids. `probability` is P(roman, urdu). */
+export type Reading = { text: string; wordIds: readonly number[]; probability: number };
+
+export class Lexicon {
+  readonly tokens: SortedStringTable;
+  private readonly data: LexiconData;
+  private readonly compounds: SortedStringTable;
+  private readonly languageModel: LanguageModel;
+
+  constructor(data: LexiconData, languageModel: LanguageModel) {
+    this.tokens = new SortedStringTable(data.tokens);
+    this.data = data;
+    this.compounds = new SortedStringTable(data.compounds);
+    this.languageModel = languageModel;
+  }
+
+  /** Returns the readings of `token`, likeliest first; none if it is unknown. */
+  findReadings(token: string): Reading[] {
+    const tokenId = this.tokens.findRow(token);
+    return tokenId < 0 ? [] : this.getReadings(tokenId);
+  }
+
+  getReadings(tokenId: number): Reading[] {
+    const { offsets } = this.data;
+    const readings: Reading[] = [];
+    for (
+      let index = readInteger(offsets, tokenId), end = readInteger(offsets, tokenId + 1);
+      index < end;
+      index++
+    ) {
+      readings.push(this.getReading(index, this.getTokenLogProbability(tokenId)));
+    }
+    return readings;
+  }
+
+  getTokenLogProbability(tokenId: number): number {
+    return readLogProbability(this.data.tokenProbabilities, tokenId);
+  }
+
+  /** Returns the most frequent tokens that are longer than `prefix` and start with it. */
+  findLongerTokenIds(prefix: string, limit: number): number[] {
+    const { start, end } = this.tokens.findPrefixRange(prefix);
+    const longerStart = start < end && this.tokens.getRow(start) === prefix ? start + 1 : start;
+    return findLikeliestIndexes(this.data.tokenProbabilities, longerStart, end, limit);
+  }
+
+  private getReading(index: number, tokenLogProbability: number): Reading {
+    const { languageModel } = this;
+    const textId = readInteger(this.data.textIds, index);
+    const probability = Math.exp(tokenLogProbability + readLogProbability(this.data.probabilities, index));
+    const wordCount = languageModel.words.rowCount;
+    if (textId < wordCount) return { text: languageModel.getWord(textId), wordIds: [textId], probability };
+    const text = this.compounds.getRow(textId - wordCount);
+    return { text, wordIds: text.split(' ').map((word) => languageModel.findWordId(word)), probability };
+  }
+}

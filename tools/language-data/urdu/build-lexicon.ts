@@ -1,0 +1,61 @@
+import type { LanguageModel } from '@/keyboard/engine/language-model';
+import { packIntegers } from '@/keyboard/engine/packed-integers';
+import { packProbabilities } from '@/keyboard/engine/packed-probabilities';
+import { joinRows } from '@/keyboard/engine/sorted-string-table';
+import type { LexiconData } from '@/keyboard/engine/urdu/lexicon';
+import { addCount, selectTopKeys, sumValues, type Counts } from '../counts';
+import type { SpellingSources } from './spellings';
+
+/** Each kind of evidence, in occurrences of running text. */
+export const EVIDENCE = {
+  /** A table row is worth this, plus `labelCountPerUse` for each use of its token in comments. */
+  labelCount: 2,
+  labelCountPerUse: 0.3,
+};
+const MAX_READING_COUNT = 5;
+
+/** Merges labels and counted spellings into P(urdu | roman) for each known token. */
+export function buildLexicon(sources: SpellingSources, languageModel: LanguageModel): LexiconData {
+  const countsByToken = countReadings(sources);
+  const tokens = [...countsByToken.keys()].sort();
+  const tokenCounts = tokens.map((token) => sumValues(countsByToken.get(token)!.values()));
+  const totalCount = sumValues(tokenCounts);
+
+  const offsets = [0];
+  const readings = tokens.flatMap((token, tokenIndex) => {
+    const counts = countsByToken.get(token)!;
+    const texts = selectTopKeys(counts, MAX_READING_COUNT);
+    offsets.push(offsets[tokenIndex] + texts.length);
+    return texts.map((text) => ({ text, probability: counts.get(text)! / tokenCounts[tokenIndex] }));
+  });
+
+  const compounds = [...new Set(readings.map(({ text }) => text))]
+    .filter((text) => text.includes(' '))
+    .sort();
+  const idByCompound = new Map(compounds.map((text, index) => [text, languageModel.words.rowCount + index]));
+  return {
+    tokens: joinRows(tokens),
+    tokenProbabilities: packProbabilities(tokenCounts.map((count) => count / totalCount)),
+    offsets: packIntegers(offsets),
+    textIds: packIntegers(
+      readings.map(({ text }) => idByCompound.get(text) ?? languageModel.findWordId(text)),
+    ),
+    probabilities: packProbabilities(readings.map(({ probability }) => probability)),
+    compounds: joinRows(compounds),
+  };
+}
+
+function countReadings({ labelled, runningText, tokenCounts }: SpellingSources): Map<string, Counts> {
+  const weightedLabels = labelled.map(({ roman, urdu, count }) => ({
+    roman,
+    urdu,
+    count: count * (EVIDENCE.labelCount + EVIDENCE.labelCountPerUse * (tokenCounts.get(roman) ?? 0)),
+  }));
+  const countsByToken = new Map<string, Counts>();
+  for (const { roman, urdu, count } of [...weightedLabels, ...runningText]) {
+    if (roman.includes(' ')) continue;
+    if (!countsByToken.has(roman)) countsByToken.set(roman, new Map());
+    addCount(countsByToken.get(roman)!, urdu, count);
+  }
+  return countsByToken;
+}

@@ -1,0 +1,36 @@
+import { mixWordFrequencies, type Corpus } from '../build-language-model';
+import { addCount, selectTopKeys, type Counts } from '../counts';
+import { FOREIGN_WORD } from './tokenize';
+
+export const VOCABULARY_OPTIONS = {
+  wordCount: 100_000,
+  /** Scales a word that only one corpus and no list has, since many of those are typos. */
+  unconfirmedFactor: 0.5,
+  /** The frequency added for being in a word list, and for being a reading in the lexicon. */
+  listedFrequency: 1e-8,
+  requiredFrequency: 2e-7,
+};
+
+export type VocabularySource = {
+  corpora: readonly Corpus[];
+  listedWords: ReadonlySet<string>;
+  /** The lexicon refers to these by id. */
+  requiredWords: ReadonlySet<string>;
+};
+
+/** Returns the words to ship, with their frequencies. */
+export function selectVocabulary({ corpora, listedWords, requiredWords }: VocabularySource): Counts {
+  const { wordCount, unconfirmedFactor, listedFrequency, requiredFrequency } = VOCABULARY_OPTIONS;
+  const frequencies = mixWordFrequencies(corpora);
+  frequencies.delete(FOREIGN_WORD);
+  for (const [word, frequency] of frequencies) {
+    const corpusCount = corpora.filter(({ countsByOrder }) => countsByOrder[0].has(word)).length;
+    const isConfirmed = corpusCount > 1 || listedWords.has(word) || requiredWords.has(word);
+    if (!isConfirmed) frequencies.set(word, frequency * unconfirmedFactor);
+  }
+  for (const word of listedWords) addCount(frequencies, word, listedFrequency);
+  for (const word of requiredWords) addCount(frequencies, word, requiredFrequency);
+
+  const words = [...selectTopKeys(frequencies, wordCount), ...requiredWords];
+  return new Map(words.map((word) => [word, frequencies.get(word)!]));
+}
