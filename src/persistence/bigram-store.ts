@@ -26,6 +26,9 @@ export type BigramStore = {
   findBigrams: (previousWord: string) => readonly Bigram[];
   /** Adds the pair or increments its `count`. */
   learnBigram: (previousWord: string, nextWord: string) => void;
+  /** Undoes one `learnBigram`. */
+  unlearnBigram: (previousWord: string, nextWord: string) => void;
+  /** Ignores letter case. */
   deleteBigramsByNextWord: (nextWord: string) => void;
   deleteAllBigrams: () => void;
   subscribe: Subscribe;
@@ -52,8 +55,17 @@ function createBigramStore(storage: KeyValueStorage): BigramStore {
       const count = (bigrams.getRecord(createBigramId(pair))?.count ?? 0) + 1;
       bigrams.saveRecord({ ...pair, count, lastUsed: bigrams.getNextTimestamp() });
     },
-    deleteBigramsByNextWord(nextWord) {
-      bigrams.deleteRecords(bigrams.getRecords().filter((bigram) => bigram.nextWord === nextWord));
+    unlearnBigram(previousWord, nextWord) {
+      const bigram = bigrams.getRecord(createBigramId({ prevWord: previousWord.toLowerCase(), nextWord }));
+      if (!bigram) return;
+      if (bigram.count > 1) bigrams.saveRecord({ ...bigram, count: bigram.count - 1 });
+      else bigrams.deleteRecords([bigram]);
+    },
+    deleteBigramsByNextWord(word) {
+      const lowerCaseWord = word.toLowerCase();
+      bigrams.deleteRecords(
+        bigrams.getRecords().filter(({ nextWord }) => nextWord.toLowerCase() === lowerCaseWord),
+      );
     },
     deleteAllBigrams: () => bigrams.deleteAllRecords(),
     subscribe: bigrams.subscribe,

@@ -1,4 +1,5 @@
 import type { LearnedVocabulary } from '@/keyboard/engine/types';
+import type { Unsubscribe } from '@/utils/change-emitter';
 import { BIGRAM_STORE } from './bigram-store';
 import type { StoreRegistry } from './store-registry';
 import { USER_WORD_STORE } from './user-word-store';
@@ -10,6 +11,15 @@ export function createLearnedVocabulary(stores: StoreRegistry): LearnedVocabular
     findCompletions: (romanPrefix, limit) =>
       stores.getStore(USER_WORD_STORE).findCompletions(romanPrefix, limit),
     findNextWords: (previousWord) => stores.getStore(BIGRAM_STORE).findBigrams(previousWord),
+  };
+}
+
+export function subscribeToLearnedVocabulary(stores: StoreRegistry, listener: () => void): Unsubscribe {
+  const unsubscribeFromWords = stores.getStore(USER_WORD_STORE).subscribe(listener);
+  const unsubscribeFromBigrams = stores.getStore(BIGRAM_STORE).subscribe(listener);
+  return () => {
+    unsubscribeFromWords();
+    unsubscribeFromBigrams();
   };
 }
 

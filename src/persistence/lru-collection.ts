@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import { createChangeEmitter, type Subscribe } from '@/utils/change-emitter';
 import { createRecordCollection, type RecordCollection } from './record-collection';
 import type { KeyValueStorage } from './storage/key-value-storage';
@@ -25,7 +25,8 @@ export class LruCollection<Value extends { lastUsed: number }> {
     storage: KeyValueStorage,
     private readonly options: LruCollectionOptions<Value>,
   ) {
-    this.storedRecords = createRecordCollection(storage, options.schema);
+    // Thousands of records are validated before the keyboard's first candidate.
+    this.storedRecords = createRecordCollection(storage, z.compile(options.schema));
     this.sortedRecords = [...this.storedRecords.getRecords()].sort((a, b) => b.lastUsed - a.lastUsed);
     for (const record of this.sortedRecords) this.getOrCreateGroup(record).push(record);
   }
