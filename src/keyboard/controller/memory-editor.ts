@@ -53,7 +53,11 @@ export class MemoryEditor implements TextEditor {
   }
 
   async readEditorState(): Promise<EditorState> {
-    return { textBeforeCursor: this.getTextBeforeCursor(), hasSelection: this.hasSelection() };
+    return {
+      textBeforeCursor: this.getTextBeforeCursor(),
+      textAfterCursor: this.text.slice(this.selection.end),
+      hasSelection: this.hasSelection(),
+    };
   }
 
   async replaceTextBeforeCursor(expectedText: string, replacementText: string): Promise<EditResult> {

@@ -9,11 +9,19 @@ const CHARACTER =
 /** In UTF-16 code units. Longer than any emoji, and a multiple of 4 so that a run of flags stays paired. */
 const SCAN_LENGTH = 32;
 
+export function splitCharacters(text: string): string[] {
+  return text.match(CHARACTER) ?? [];
+}
+
 /** Returns the text that one backspace removes from the end of `text`. */
 export function getLastCharacter(text: string): string {
-  return text.slice(-SCAN_LENGTH).match(CHARACTER)?.at(-1) ?? '';
+  return splitCharacters(text.slice(-SCAN_LENGTH)).at(-1) ?? '';
 }
 
 export function getFirstCharacter(text: string): string {
-  return text.slice(0, SCAN_LENGTH).match(CHARACTER)?.[0] ?? '';
+  return splitCharacters(text.slice(0, SCAN_LENGTH)).at(0) ?? '';
+}
+
+export function removeLastCharacter(text: string): string {
+  return text.slice(0, text.length - getLastCharacter(text).length);
 }

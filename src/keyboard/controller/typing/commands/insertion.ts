@@ -1,0 +1,72 @@
+import {
+  appendSegments,
+  createSeparator,
+  getTextBeforeCursor,
+  insertHiddenSpace,
+  type Composition,
+  type WordSegment,
+} from '../composition';
+import { needsSpaceBeforeWord } from '../text-context';
+import { getLanguage } from '../typing-context';
+import type { CommandContext } from './command-context';
+
+const LEADING_SEPARATOR = /^[ .,?!;:)۔،؟؛]/;
+
+/** Replaces the active word with `text`, or inserts `text` as the next word. */
+export function pickCandidate(composition: Composition, text: string, context: CommandContext): Composition {
+  const activeSegment = composition.activeWord?.segment;
+  if (activeSegment) return commitSegment(composition, applyCandidate(activeSegment, text, context), context);
+  const kind = getLanguage(context) === 'urdu' ? 'urduWord' : 'englishWord';
+  return commitSegment(addMissingSpace(composition), { kind, typedKeys: text, insertedText: text }, context);
+}
+
+/** Commits the Roman buffer in Latin letters. */
+export function commitPreview(composition: Composition, context: CommandContext): Composition {
+  const segment = composition.activeWord?.segment;
+  if (!segment) return composition;
+  return commitSegment(
+    composition,
+    segment.kind === 'romanWord' ? createLatinWord(segment) : segment,
+    context,
+  );
+}
+
+export function insertText(composition: Composition, text: string): Composition {
+  return appendSegments(composition, [createSeparator('text', text)]);
+}
+
+export function insertPhrase(composition: Composition, text: string): Composition {
+  return insertText(/^\s/.test(text) ? composition : addMissingSpace(composition), text);
+}
+
+function applyCandidate(segment: WordSegment, text: string, context: CommandContext): WordSegment {
+  if (segment.kind === 'romanWord' || segment.kind === 'verbatimToken') {
+    return text === segment.insertedText ? segment : { ...segment, insertedText: text, isUserChoice: true };
+  }
+  const { existingPrefixLength, verbatimText } = context.getVisibleSuggestions();
+  const insertedText = text.slice(existingPrefixLength) || text;
+  return { kind: segment.kind, typedKeys: insertedText, insertedText, isUserChoice: text === verbatimText };
+}
+
+function createLatinWord({ typedKeys, insertedText }: WordSegment): WordSegment {
+  return {
+    kind: 'englishWord',
+    typedKeys,
+    insertedText: typedKeys,
+    isUserChoice: insertedText !== typedKeys,
+  };
+}
+
+/** Commits `segment` in place of the active word, with a space after it. */
+function commitSegment(composition: Composition, segment: WordSegment, context: CommandContext): Composition {
+  // Where the field already has a separator, the space stays hidden until another word is typed.
+  const insertedText = LEADING_SEPARATOR.test(context.textAfterCursor) ? '' : ' ';
+  const space = { ...createSeparator('automaticSpace', ' '), insertedText };
+  return appendSegments({ ...composition, activeWord: null }, [segment, space]);
+}
+
+function addMissingSpace(composition: Composition): Composition {
+  const base = insertHiddenSpace(composition);
+  if (!needsSpaceBeforeWord(getTextBeforeCursor(base))) return base;
+  return appendSegments(base, [createSeparator('automaticSpace', ' ')]);
+}

@@ -1,0 +1,103 @@
+import { createTestKeyboard, typeText } from '@tests/support/typing-keyboard';
+
+const mode = 'english';
+
+test('marks the pending correction and the word as typed', async () => {
+  const keyboard = createTestKeyboard({ mode });
+
+  await keyboard.typeKeys('we recieve');
+
+  expect(keyboard.getState()).toMatchObject({
+    defaultCandidateText: 'receive',
+    verbatimCandidateText: 'recieve',
+  });
+});
+
+test.each([',', '.', '?', '\n'])('corrects a word before %j', async (key) => {
+  expect(await typeText(`we recieve${key}`, { mode })).toBe(`we receive${key}`);
+});
+
+test('does not correct a word on Send', async () => {
+  const options = { mode, field: { enterAction: 'send' }, onEnter: jest.fn() };
+
+  expect(await typeText('we recieve{enter}', options)).toBe('we recieve');
+});
+
+test.each([
+  ['the setting is off', { settings: { englishAutocorrect: false } }],
+  ['the field forbids it', { field: { allowsAutocorrect: false } }],
+  ['the field is an address bar', { field: { type: 'url' } }],
+])('does not correct a word when %s', async (_reason, options) => {
+  expect(await typeText('we recieve ', { mode, ...options })).toBe('we recieve ');
+});
+
+test.each(['teh.com', 'teh@example.com', '#teh', 'teh2', 'docs/teh', 'i.e.', 'café', "'hello'"])(
+  'does not correct %s',
+  async (token) => {
+    expect(await typeText(`see ${token} `, { mode })).toBe(`see ${token} `);
+  },
+);
+
+test('undoes a correction only directly after it', async () => {
+  expect(await typeText('we recieve a{backspace}{backspace}', { mode })).toBe('we receive');
+});
+
+test('remembers an undone correction in a field that stores nothing', async () => {
+  const text = await typeText('recieve {backspace} recieve ', { mode, field: { isIncognito: true } });
+
+  expect(text).toBe('recieve recieve ');
+});
+
+test('remembers an undone correction in the next field', async () => {
+  const keyboard = createTestKeyboard({ mode });
+  await keyboard.typeKeys('we dont {backspace} ');
+
+  expect(await typeText('we dont ', { mode, dependencies: keyboard.dependencies })).toBe('we dont ');
+});
+
+test('does not learn a word that is deleted after its correction is undone', async () => {
+  const keyboard = createTestKeyboard({ mode });
+
+  await keyboard.typeKeys(`teh ${'{backspace}'.repeat(4)}`);
+
+  expect(keyboard.getLearnedWords()).toEqual([]);
+});
+
+test('learns a word that the user keeps by tapping it', async () => {
+  const keyboard = createTestKeyboard({ mode });
+
+  await keyboard.typeKeys('we recieve{candidate2}');
+
+  expect(keyboard.getLearnedWords()).toMatchObject([{ roman: 'recieve', urdu: 'recieve' }]);
+});
+
+test('completes a word whose start was already in the field', async () => {
+  expect(await typeText('rro{candidate1}', { mode, text: 'see you tomo' })).toBe('see you tomorrow ');
+});
+
+test('does not correct a word whose start was already in the field', async () => {
+  expect(await typeText('ieve ', { mode, text: 'we rec' })).toBe('we recieve ');
+});
+
+test.each([
+  ['sentences', '', true],
+  ['sentences', 'Hello. ', true],
+  ['sentences', 'Hello{enter}', true],
+  ['sentences', 'Hello ', false],
+  ['sentences', 'Hello.', false],
+  ['sentences', 'Fruit, e.g. ', false],
+  ['words', 'Bilal ', true],
+  ['words', 'Bil', false],
+  ['characters', 'AB', true],
+  ['none', '', false],
+])('with %s capitalization after "%s", shouldCapitalize is %s', async (capitalization, keys, expected) => {
+  const keyboard = createTestKeyboard({ mode, field: { capitalization } });
+
+  await keyboard.typeKeys(keys);
+
+  expect(keyboard.getState().shouldCapitalize).toBe(expected);
+});
+
+test('capitalizes a predicted word at the start of a sentence', async () => {
+  expect(await typeText('Hello. {candidate2}', { mode })).toMatch(/^Hello\. [A-Z]/);
+});

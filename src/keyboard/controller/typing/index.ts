@@ -1,0 +1,3 @@
+export { createEngineProvider, type EngineProvider } from './engine-provider';
+export type { LatinState, TypingCommand, TypingController, TypingState } from './types';
+export { createTypingController, type TypingDependencies } from './typing-controller';
