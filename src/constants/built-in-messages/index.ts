@@ -1,6 +1,10 @@
 import type { MessageCategory, QuickMessage } from '@/persistence/quick-message-store';
+import { DUAS } from './duas';
+import { GREETINGS } from './greetings';
+import { HADITHS } from './hadiths';
 import { SHORT_MESSAGES } from './short-messages';
 import type { EntriesByTopic, Quotation } from './types';
+import { VERSES } from './verses';
 
 /** Built-in messages have no edit history. */
 const BUILT_IN_TIMESTAMP = new Date(0).toISOString();
@@ -33,8 +37,8 @@ function createMessages(
 
 export const BUILT_IN_MESSAGES_BY_CATEGORY = {
   short: createMessages('short', SHORT_MESSAGES),
-  greeting: createMessages('greeting', {}),
-  islamic: createMessages('islamic', {}),
+  greeting: createMessages('greeting', GREETINGS),
+  islamic: createMessages('islamic', { Dua: DUAS, Quran: VERSES, Hadith: HADITHS }),
 };
 
 export const BUILT_IN_MESSAGES: readonly QuickMessage[] = Object.values(BUILT_IN_MESSAGES_BY_CATEGORY).flat();
