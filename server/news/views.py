@@ -1,10 +1,10 @@
+from django.http import JsonResponse
 from django.utils.cache import patch_cache_control, set_response_etag
 from django.utils.decorators import method_decorator
 from django.views.decorators.cache import cache_page
 from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.serializers import ApiErrorSerializer
@@ -27,7 +27,7 @@ class NewsView(APIView):
             503: ApiErrorSerializer,
         },
     )
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> JsonResponse:
         """List the newest 100 stories of a category, newest first."""
         query = NewsQuerySerializer(data=request.query_params)
         query.is_valid(raise_exception=True)
@@ -35,8 +35,13 @@ class NewsView(APIView):
         items = NewsItem.objects.filter(category=query.validated_data["category"])
         newest_items = items.order_by("-published_at", "id")[:MAX_ITEM_COUNT]
 
-        response = Response(NewsItemSerializer(newest_items, many=True).data)
+        # A REST framework Response would be cached with its Python data, which slows every hit.
+        response = JsonResponse(
+            NewsItemSerializer(newest_items, many=True).data,
+            safe=False,
+            json_dumps_params={"ensure_ascii": False},
+        )
         patch_cache_control(response, public=True)
         # Django pads gzip output randomly, so the ETag must come from the uncompressed body.
-        response.add_post_render_callback(set_response_etag)
+        set_response_etag(response)
         return response

@@ -58,13 +58,12 @@ def record_inquiry(payment_id: int, inquiry: Inquiry) -> None:
 
 @transaction.atomic
 def claim_due_payments() -> list[Payment]:
-    """Return the payments that are due for a check, and schedule the check after it."""
+    """Return the payments that have been due longest, and schedule their next check."""
     now = timezone.now()
     due_ids = (
         Payment.objects.select_for_update(skip_locked=True)
         .filter(next_check_at__lte=now)
-        # Newest first: their users are waiting, and a backlog of old payments must not delay them.
-        .order_by("-created_at")
+        .order_by("next_check_at")
         .values_list("pk", flat=True)[:MAX_CHECKS_PER_RUN]
     )
     payments = []

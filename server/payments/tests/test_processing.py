@@ -87,7 +87,12 @@ def test_reports_the_provider_outcome(fake_easypaisa, outcome, expected_result):
 
 def test_sends_requests_in_the_provider_format(replace_provider):
     requests = []
-    replace_provider(lambda request: requests.append(request) or build_reply("0000"))
+
+    def record_request(request):
+        requests.append(request)
+        return build_reply("0000")
+
+    replace_provider(record_request)
 
     ref = process_payment()
 
@@ -249,6 +254,20 @@ def test_stale_paid_inquiry_does_not_undo_a_reversal(fake_easypaisa):
     run_queued_jobs()
 
     assert get_result(ref) == build_failure("reversed")
+
+
+def test_reconciliation_reaches_every_payment_in_a_backlog(
+    fake_easypaisa, reconcile_after, monkeypatch
+):
+    monkeypatch.setattr("payments.transitions.MAX_CHECKS_PER_RUN", 1)
+    fake_easypaisa.set_outcome("paid_late")
+    refs = [process_payment() for _ in range(3)]
+    fake_easypaisa.orders[refs[1]].status = "PAID"
+
+    for _ in refs:
+        reconcile_after(seconds=5)
+
+    assert get_result(refs[1]) == PAID
 
 
 def test_reconciliation_ends_after_90_days(reconcile_after):
