@@ -1,6 +1,8 @@
 import type { EditResult, TextEditor } from '../text-editor';
 import { removeLastCharacter } from './characters';
 import {
+  appendSegments,
+  createSeparator,
   detachSegments,
   EMPTY_COMPOSITION,
   getTextBeforeActiveWord,
@@ -90,8 +92,10 @@ export class EditorConnection {
 
   async performEnterAction(insertsNewline: boolean): Promise<void> {
     await callEditor(() => this.editor.performEnterAction(), undefined);
-    const text = getTextBeforeCursor(this.composition);
-    this.composition = detachSegments(this.composition, insertsNewline ? `${text}\n` : text);
+    const next = insertsNewline
+      ? appendSegments(this.composition, [createSeparator('text', '\n')])
+      : detachSegments(this.composition);
+    this.composition = this.getRetainedPart(next);
   }
 
   private async writeEdit(edit: TextEdit, next: Composition): Promise<WriteStatus> {

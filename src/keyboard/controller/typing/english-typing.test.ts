@@ -13,8 +13,12 @@ test('marks the pending correction and the word as typed', async () => {
   });
 });
 
-test.each([',', '.', '?', '\n'])('corrects a word before %j', async (key) => {
+test.each([',', '.', '?', ')', '\n'])('corrects a word before %j', async (key) => {
   expect(await typeText(`we recieve${key}`, { mode })).toBe(`we receive${key}`);
+});
+
+test.each([',', '\n'])('undoes a correction that %j applied', async (key) => {
+  expect(await typeText(`we recieve${key}{backspace}`, { mode })).toBe('we recieve');
 });
 
 test('does not correct a word on Send', async () => {

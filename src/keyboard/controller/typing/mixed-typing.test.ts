@@ -5,12 +5,14 @@ test.each([
   'nadra.gov.pk/form?id=7',
   'http://localhost:8000',
   'my-shop.com',
+  'youtu.be/aBc_9',
   'ali_khan+news@mail.example.to',
   'ali.k92@example.com',
   '@ali.khan',
   '#Eid_Mubarak',
   '0300-1234567',
   '1,500.50',
+  'Rs.500',
   '10:30am',
   'covid-19',
   'G-9/4',
@@ -65,6 +67,17 @@ test('releases the Latin lock on a third long-press', async () => {
 
 test.each(['wi-fi', "don't"])('treats %s as one Latin word', async (word) => {
   expect(await typeText(`{globe-long-press}${word} hai`)).toBe(`${word} ہے`);
+});
+
+test.each([
+  ['a full stop and a space', 'office. ', 'office. جانا'],
+  ['Send', 'office{clear-field}', 'جانا'],
+])('converts again after a Latin word ends with %s', async (_description, keys, expectedText) => {
+  expect(await typeText(`{globe-long-press}${keys}jana`)).toBe(expectedText);
+});
+
+test('keeps the Latin request when the word is deleted and typed again', async () => {
+  expect(await typeText('{globe-long-press}p{backspace}office')).toBe('office');
 });
 
 test('keeps the Latin request across a space that precedes the word', async () => {

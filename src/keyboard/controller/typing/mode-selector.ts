@@ -1,4 +1,5 @@
 import type { KeyboardMode, Settings, SettingsStore } from '@/persistence/settings-store';
+import { getTextBeforeCursor, type Composition } from './composition';
 import type { LatinState, TypingCommand } from './types';
 
 const NEXT_LATIN_STATE: Record<LatinState, LatinState> = {
@@ -7,13 +8,14 @@ const NEXT_LATIN_STATE: Record<LatinState, LatinState> = {
   locked: 'off',
 };
 /** These continue a Latin word, as in `wi-fi` and `node.js`. */
-const LATIN_WORD_CONNECTOR = /^[-./_&]$/;
+const LATIN_WORD_CONNECTOR = /[-./_&]/;
 
 /** The mode and Latin state that the user chose with the globe key. They outlive a field. */
 export class ModeSelector {
   private defaultMode: KeyboardMode;
   private chosenMode: KeyboardMode;
   private latinState: LatinState = 'off';
+  private hasStartedLatinWord = false;
 
   constructor(private readonly settingsStore: SettingsStore) {
     this.defaultMode = settingsStore.getSettings().defaultMode;
@@ -45,6 +47,19 @@ export class ModeSelector {
 
   cycleLatinState(): void {
     this.latinState = NEXT_LATIN_STATE[this.latinState];
+    this.hasStartedLatinWord = false;
+  }
+
+  /** Ends a one-word Latin request once that word is complete. An editor event has no `commandType`. */
+  trackLatinWord(composition: Composition, commandType?: TypingCommand['type']): void {
+    if (this.latinState !== 'nextWord') return;
+    if (composition.activeWord || commandType === 'backspace') {
+      this.hasStartedLatinWord = composition.activeWord !== null;
+      return;
+    }
+    const endsWithConnector = LATIN_WORD_CONNECTOR.test(getTextBeforeCursor(composition).slice(-1));
+    if (commandType === 'pickCandidate' || (this.hasStartedLatinWord && !endsWithConnector))
+      this.finishLatinWord();
   }
 
   finishLatinWord(): void {
@@ -55,13 +70,6 @@ export class ModeSelector {
     this.chosenMode = mode;
     this.latinState = 'off';
   }
-}
-
-/** `hasEndedWord` tells whether `command` ended an active word. */
-export function endsLatinWord(command: TypingCommand, hasEndedWord: boolean): boolean {
-  if (command.type === 'pickCandidate') return true;
-  if (command.type === 'backspace') return false;
-  return hasEndedWord && !(command.type === 'character' && LATIN_WORD_CONNECTOR.test(command.text));
 }
 
 function getEnabledModes({ urduLayoutEnabled }: Settings): KeyboardMode[] {

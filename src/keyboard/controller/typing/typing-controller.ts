@@ -5,10 +5,10 @@ import { createChangeEmitter, type Subscribe, type Unsubscribe } from '@/utils/c
 import type { Candidate } from '../../engine/types';
 import { DEFAULT_INPUT_FIELD, type InputField } from '../input-field';
 import type { TextEditor } from '../text-editor';
-import { EMPTY_COMPOSITION } from './composition';
+import { EMPTY_COMPOSITION, type Composition } from './composition';
 import type { EngineProvider } from './engine-provider';
 import { Learner } from './learner';
-import { endsLatinWord, ModeSelector } from './mode-selector';
+import { ModeSelector } from './mode-selector';
 import { SerialQueue } from './serial-queue';
 import { NO_SUGGESTIONS } from './suggestions';
 import type { TypingCommand, TypingController, TypingState } from './types';
@@ -61,29 +61,29 @@ class QueuedTypingController implements TypingController {
 
   handleEditorChange(): Promise<void> {
     return this.enqueueTask(async () => {
-      // Every other kind of task reads the editor or closes it, so only the last in the queue has to read.
-      if (this.queue.getTaskCount() === 1) await this.session?.readEditor();
+      // Every task reads the editor or closes it, so an event with a task behind it needs no read.
+      if (!this.session || this.queue.getTaskCount() > 1) return;
+      await this.session.readEditor();
+      this.updateMode(this.session.getComposition());
     });
   }
 
   dispatchCommand(command: TypingCommand): Promise<void> {
     return this.enqueueTask(async () => {
-      const { session } = this;
-      if (!session) return;
-      const hadActiveWord = session.hasActiveWord();
-      await session.executeCommand(command);
-      this.updateMode(command, hadActiveWord && !session.hasActiveWord());
+      if (!this.session) return;
+      await this.session.executeCommand(command);
+      this.updateMode(this.session.getComposition(), command.type);
     });
   }
 
-  private updateMode(command: TypingCommand, hasEndedWord: boolean): void {
+  private updateMode(composition: Composition, commandType?: TypingCommand['type']): void {
+    const { modeSelector } = this;
     const { policy, mode, latinState } = this.createContext();
-    if (command.type === 'cycleMode' && policy.allowsConversion) this.modeSelector.cycleMode();
-    else if (command.type === 'cycleLatinState' && mode === 'roman') this.modeSelector.cycleLatinState();
-    else if (latinState === 'nextWord' && endsLatinWord(command, hasEndedWord))
-      this.modeSelector.finishLatinWord();
-    else return;
-    this.isContextStale = true;
+    if (!policy.allowsConversion) return;
+    if (commandType === 'cycleMode') modeSelector.cycleMode();
+    else if (commandType === 'cycleLatinState' && mode === 'roman') modeSelector.cycleLatinState();
+    else modeSelector.trackLatinWord(composition, commandType);
+    this.isContextStale ||= modeSelector.getMode() !== mode || modeSelector.getLatinState() !== latinState;
   }
 
   private async closeSession(): Promise<void> {

@@ -33,8 +33,8 @@ export class TypingSession {
     this.connection = new EditorConnection(editor, context.policy.allowsTextReads);
   }
 
-  hasActiveWord(): boolean {
-    return this.connection.composition.activeWord !== null;
+  getComposition(): Composition {
+    return this.connection.composition;
   }
 
   getState(): TypingState {
@@ -72,7 +72,7 @@ export class TypingSession {
 
   /** Commits the active word as it stands and ensures that no later key rewrites it. */
   async finishWord(): Promise<void> {
-    if (this.hasActiveWord()) await this.applyTransition(commitActiveWord);
+    if (this.connection.composition.activeWord) await this.applyTransition(commitActiveWord);
     this.connection.detachSegments();
   }
 

@@ -19,7 +19,7 @@ const URDU_MARK_BY_ASCII = new Map([
   [';', '؛'],
 ]);
 const URDU_MARK = /^[۔،؟؛]$/;
-const CORRECTING_MARK = /^[.,?!;]$/;
+const CORRECTING_MARK = /^[.,?!;:)"]$/;
 /** Closing punctuation, vowel marks and honorific signs, which belong to the word before them. */
 const ATTACHING_SYMBOL = /^[.,?!;:…)\]}”’۔،؟؛\p{M}]$/u;
 const SPACE_AFTER_OPEN_SENTENCE = /^[^\s.,?!;:…۔،؟؛([{“‘-] $/;

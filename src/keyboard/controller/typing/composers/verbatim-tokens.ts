@@ -17,6 +17,8 @@ const ADDRESS_PATTERNS = [
   /\b(?:[a-z]+:\/\/|https?:|mailto:|www\.).*$/i,
   // Other endings (.to, .se, .me) are Urdu words after a full stop.
   /(?:^\.|\b(?:[\w-]+\.)+)(?:com|net|org|edu|gov|pk|io|info)(?:[./:?#].*)?$/i,
+  // With a path, any short ending is a domain (`youtu.be/`, `wa.me/`).
+  /\b(?:[\w-]+\.)+[a-z]{2,3}\/.*$/i,
   // An e-mail address or a mention.
   /(?:\b[\w.+-]*\w)?@[\w.-]*$/,
   /#[\w-]*$/,
@@ -24,8 +26,8 @@ const ADDRESS_PATTERNS = [
   /^[:;]-?[()DPp]$/,
 ];
 const ADDRESS_SYMBOL = /[.:;@#]/;
-/** Letters and digits with their connectors (`G-9/4`), and separators between digits (`10:30`, `.5`). */
-const ALPHANUMERIC_RUN = /(?:^\.(?=\d)|\b)(?:\d[.,:](?=\d)|[\w/-])+$/;
+/** Letters and digits with their connectors (`G-9/4`) and number punctuation (`10:30`, `.5`, `Rs.500`). */
+const ALPHANUMERIC_RUN = /(?:(?:^|\brs|\bno)\.(?=\d)|\b)(?:\d[.,:](?=\d)|[\w/-])+$/i;
 const DIGIT = /\d/;
 
 export function isAddress(keys: string): boolean {
