@@ -1,10 +1,14 @@
+import type { ReactElement } from 'react';
 import { createChangeEmitter } from '@/utils/change-emitter';
 
 export type SystemDialogContent = {
   title: string;
   message: string;
   imageUri?: string;
+  body?: ReactElement;
   action?: { title: string; onPress: () => void };
+  /** Called when the user dismisses the dialog. */
+  onClose?: () => void;
 };
 
 const { subscribe, emitChange } = createChangeEmitter();

@@ -1,5 +1,8 @@
+import { deviceDraftFiles } from './device-draft-files';
+import { deviceImageExporter } from './device-image-exporter';
+import { devicePhotoPicker } from './device-photo-picker';
 import type { PhotoServices } from './types';
 
 export function createDevicePhotoServices(): PhotoServices {
-  return {};
+  return { picker: devicePhotoPicker, files: deviceDraftFiles, exporter: deviceImageExporter };
 }

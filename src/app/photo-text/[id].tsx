@@ -1,0 +1,1 @@
+export { PhotoEditorScreen as default } from '@/screens/photo-editor';

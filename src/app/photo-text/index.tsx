@@ -1,0 +1,1 @@
+export { PhotoStartScreen as default } from '@/screens/photo-start';

@@ -1,0 +1,158 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTemporaryFile, renderPhotoText } from '@tests/support/photo-device';
+import { createTestProject, createUrduText } from '@tests/support/photo-fixtures';
+import { pressButton } from '@tests/support/render-app';
+import { Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+
+const PICKED_RESULT = { canceled: false, assets: [{ uri: 'file:///picked.jpg', mimeType: 'image/jpeg' }] };
+const PHOTO_PROJECT = createTestProject({
+  sourceUri: 'photo.jpeg',
+  thumbnailUri: 'thumbnail.jpeg',
+  backgroundColors: null,
+});
+
+const saveAsync = jest.fn(async () => ({ uri: createTemporaryFile(), width: 4096, height: 2731 }));
+const renderAsync = jest.fn(async () => ({ saveAsync, release: () => {} }));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  ImageManipulator.manipulate.mockReturnValue({ renderAsync, release: () => {} });
+  launchImageLibraryAsync.mockResolvedValue(PICKED_RESULT);
+});
+
+test('asks for no permission on entry', async () => {
+  await renderPhotoText('/photo-text');
+
+  expect(requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('stores a picked photo in the documents under a relative name', async () => {
+  const { store, files } = await renderPhotoText('/photo-text');
+
+  await pressButton('Gallery');
+
+  await screen.findByRole('button', { name: 'Add text' });
+  const [{ sourceUri }] = store.getProjects();
+  expect(await files.getFileUri(sourceUri)).toBe(`${Paths.document.uri}photo-drafts/${sourceUri}`);
+});
+
+test('opens a photo that was picked while Android had destroyed the Activity', async () => {
+  getPendingResultAsync.mockResolvedValueOnce(PICKED_RESULT);
+
+  await renderPhotoText('/photo-text');
+
+  expect(await screen.findByRole('button', { name: 'Add text' })).toBeOnTheScreen();
+});
+
+test('shows no error when the picker is cancelled', async () => {
+  await renderPhotoText('/photo-text');
+
+  await pressButton('Camera');
+
+  expect(screen.queryByText(/Couldn’t|Opening photo/)).toBeNull();
+});
+
+test('offers the settings when the camera is denied', async () => {
+  requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  const { openAppSettings } = await renderPhotoText('/photo-text');
+
+  await pressButton('Camera');
+  await pressButton('Open settings');
+
+  expect(openAppSettings).toHaveBeenCalled();
+});
+
+test('explains a camera that does not open', async () => {
+  launchCameraAsync.mockRejectedValueOnce(new Error('No activity found'));
+  await renderPhotoText('/photo-text');
+
+  await pressButton('Camera');
+
+  expect(await screen.findByText(/Couldn’t open the camera/)).toBeOnTheScreen();
+});
+
+test('explains an unreadable file', async () => {
+  renderAsync.mockRejectedValueOnce(new Error('Loading bitmap failed'));
+  await renderPhotoText('/photo-text');
+
+  await pressButton('Gallery');
+
+  expect(await screen.findByText(/Couldn’t open that file/)).toBeOnTheScreen();
+});
+
+test('explains a photo that cannot be written', async () => {
+  saveAsync.mockRejectedValueOnce(new Error('ENOSPC'));
+  await renderPhotoText('/photo-text');
+
+  await pressButton('Gallery');
+
+  expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+});
+
+test('starts a background in the status size', async () => {
+  const { store } = await renderPhotoText('/photo-text');
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Status' }));
+  await pressButton('Emerald background');
+
+  expect(store.getProjects()).toMatchObject([{ width: 1440, height: 2560 }]);
+});
+
+test('lists no draft for a background that was left without text', async () => {
+  await renderPhotoText('/photo-text');
+
+  await pressButton('Emerald background');
+  await pressButton('Back');
+
+  expect(screen.getByText('No drafts yet')).toBeOnTheScreen();
+});
+
+test('deletes a draft with its files', async () => {
+  const { store, files } = await renderPhotoText('/photo-text', [PHOTO_PROJECT]);
+
+  await pressButton('Delete draft: عید مبارک');
+  await pressButton('Delete');
+
+  expect(store.getProjects()).toEqual([]);
+  expect([await files.getFileUri('photo.jpeg'), await files.getFileUri('thumbnail.jpeg')]).toEqual([
+    null,
+    null,
+  ]);
+});
+
+test.each([
+  ['1,000 characters', createUrduText(1000)],
+  ['URL syntax', '100% خوشی & #عید? 1+1'],
+])('puts an incoming text with %s on the picture', async (_, text) => {
+  const { store } = await renderPhotoText(`/photo-text?text=${encodeURIComponent(text)}`);
+
+  await pressButton('Emerald background');
+
+  expect(
+    store
+      .getProjects()[0]
+      .layers.map((layer) => layer.text)
+      .join(' '),
+  ).toBe(text);
+});
+
+test('sets an incoming text in the requested font', async () => {
+  const { store } = await renderPhotoText('/photo-text?text=Eid&font=naskh');
+
+  await pressButton('Emerald background');
+
+  expect(store.getProjects()[0].layers[0].font).toBe('naskh');
+});
+
+test('refuses an incoming text of more than 1,000 characters', async () => {
+  await renderPhotoText(`/photo-text?text=${'a'.repeat(1001)}`);
+
+  expect(screen.getByText(/The limit is 1,000 characters/)).toBeOnTheScreen();
+});

@@ -1,0 +1,106 @@
+import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useMemo, useState, useSyncExternalStore } from 'react';
+import { useServices } from '@/contexts/services-context';
+import { useToast } from '@/contexts/toast-context';
+import { useStore } from '@/hooks/use-store';
+import { PHOTO_PROJECT_STORE, selectDrafts } from '@/persistence/photo-project-store';
+import { createLayers } from '@/photo-text/layers';
+import { countCharacters, MAX_INCOMING_CHARACTERS } from '@/photo-text/limits';
+import { BACKGROUND_SIZES, type Background, type BackgroundFormat } from '@/photo-text/palette';
+import type { Backdrop, PhotoProject } from '@/photo-text/project';
+import { deletePhoto } from '@/services/photos/import-photo';
+import type { UrduFont } from '@/styles/urdu-fonts';
+import type { Subscribe } from '@/utils/change-emitter';
+import { createId } from '@/utils/create-id';
+import { usePhotoImport, type PhotoImport } from './use-photo-import';
+
+type PhotoStartViewModel = PhotoImport & {
+  /** The text from another screen that the next picture starts with. Empty for none. */
+  incomingText: string;
+  incomingFont: UrduFont;
+  isIncomingTextTooLong: boolean;
+  backgroundFormat: BackgroundFormat;
+  drafts: PhotoProject[];
+  isConfirmingDelete: boolean;
+  handleDismissIncomingText: () => void;
+  handleBackgroundFormatChange: (format: BackgroundFormat) => void;
+  handlePickBackground: (background: Background) => void;
+  handleOpenDraft: (draft: PhotoProject) => void;
+  handleRequestDelete: (draft: PhotoProject) => void;
+  handleConfirmDelete: () => void;
+  handleCancelDelete: () => void;
+  handleOpenSettings: () => void;
+};
+
+const subscribeToNothing: Subscribe = () => () => {};
+
+/** Ignores changes while the editor covers the screen, so that its edits do not redraw the thumbnails. */
+function useDrafts(): PhotoProject[] {
+  const { subscribe, getProjects } = useStore(PHOTO_PROJECT_STORE);
+  const projects = useSyncExternalStore(useIsFocused() ? subscribe : subscribeToNothing, getProjects);
+  return useMemo(() => selectDrafts(projects), [projects]);
+}
+
+export function usePhotoStartViewModel(): PhotoStartViewModel {
+  const { photos, system } = useServices();
+  const store = useStore(PHOTO_PROJECT_STORE);
+  const showToast = useToast();
+  const navigation = useNavigation();
+  const params = useLocalSearchParams();
+  const drafts = useDrafts();
+  const [backgroundFormat, setBackgroundFormat] = useState<BackgroundFormat>('square');
+  const [draftToDelete, setDraftToDelete] = useState<PhotoProject | null>(null);
+
+  const textParam = String(params.text ?? '').trim();
+  const isIncomingTextTooLong = countCharacters(textParam) > MAX_INCOMING_CHARACTERS;
+  const text = isIncomingTextTooLong ? '' : textParam;
+  const font = params.font === 'naskh' ? 'naskh' : 'nastaliq';
+
+  function openProject(id: string): void {
+    // The user may have left during an import, or tapped twice.
+    if (navigation.isFocused()) router.navigate(`/photo-text/${id}`);
+  }
+
+  function startProject(backdrop: Backdrop): void {
+    const id = createId();
+    const layers = createLayers({ text, font, backdrop, existingLayerCount: 0, createId });
+    store.deleteBlankProjects();
+    store.saveProject({ ...backdrop, id, layers });
+    openProject(id);
+  }
+
+  function handlePickBackground({ colors }: Background): void {
+    const size = BACKGROUND_SIZES[backgroundFormat];
+    startProject({ ...size, sourceUri: null, thumbnailUri: null, backgroundColors: colors });
+  }
+
+  async function handleConfirmDelete(): Promise<void> {
+    if (!draftToDelete) return;
+    setDraftToDelete(null);
+    try {
+      await deletePhoto(photos.files, draftToDelete);
+      store.deleteProject(draftToDelete.id);
+      showToast({ message: 'Draft deleted' });
+    } catch {
+      showToast({ message: 'Couldn’t delete the draft. Try again.', tone: 'danger' });
+    }
+  }
+
+  return {
+    ...usePhotoImport(startProject),
+    incomingText: text,
+    incomingFont: font,
+    isIncomingTextTooLong,
+    backgroundFormat,
+    drafts,
+    isConfirmingDelete: draftToDelete !== null,
+    handleDismissIncomingText: () => router.setParams({ text: undefined, font: undefined }),
+    handleBackgroundFormatChange: setBackgroundFormat,
+    handlePickBackground,
+    handleOpenDraft: ({ id }) => openProject(id),
+    handleRequestDelete: setDraftToDelete,
+    handleConfirmDelete,
+    handleCancelDelete: () => setDraftToDelete(null),
+    handleOpenSettings: () => void system.openAppSettings(),
+  };
+}
