@@ -66,18 +66,62 @@ paths:
                 $ref: '#/components/schemas/ApiError'
           description: ''
   /pay/easypaisa:
+    get:
+      operationId: findPayment
+      description: Find the payment of a POST whose response was lost, without starting
+        a new one.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[!-~]{32,128}$
+        description: A random value, such as a UUID, that identifies one payment attempt.
+        required: true
+      tags:
+      - pay
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
     post:
       operationId: createPayment
-      description: Store a pending payment. A worker then asks the provider for the
-        customer's approval.
+      description: Queue a pending payment. A repeated key returns that payment with
+        its current status.
       parameters:
       - in: header
         name: Idempotency-Key
         schema:
           type: string
           pattern: ^[!-~]{1,128}$
-        description: A random value, such as a UUID. A repeated request returns the
-          same payment with its current status.
+        description: A random value, such as a UUID, that identifies one payment attempt.
       tags:
       - pay
       requestBody:

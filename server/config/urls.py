@@ -2,7 +2,7 @@ from django.urls import path
 
 from core.views import HealthView
 from news.views import NewsView
-from payments.views import PaymentCreateView, PaymentStatusView, PriceView
+from payments.views import PaymentStatusView, PaymentsView, PriceView
 from translation.views import TranslationView
 
 urlpatterns = [
@@ -10,7 +10,7 @@ urlpatterns = [
     path("news", NewsView.as_view()),
     path("translate", TranslationView.as_view()),
     path("pay/price", PriceView.as_view()),
-    path("pay/easypaisa", PaymentCreateView.as_view()),
+    path("pay/easypaisa", PaymentsView.as_view()),
     path("pay/easypaisa/<str:ref>", PaymentStatusView.as_view()),
 ]
 

@@ -15,5 +15,10 @@ class ApiErrorSerializer(serializers.Serializer[Any]):
     )
 
 
+def describe_errors(*status_codes: int) -> dict[int, type[ApiErrorSerializer]]:
+    """Return the OpenAPI responses for `status_codes`."""
+    return dict.fromkeys(status_codes, ApiErrorSerializer)
+
+
 class HealthSerializer(serializers.Serializer[Any]):
     status = serializers.CharField(help_text='Always "ok".')

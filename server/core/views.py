@@ -6,13 +6,13 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from core.serializers import ApiErrorSerializer, HealthSerializer
+from core.serializers import HealthSerializer, describe_errors
 
 
 @method_decorator(never_cache, name="dispatch")
 class HealthView(APIView):
     @extend_schema(
-        operation_id="getHealth", responses={200: HealthSerializer, 503: ApiErrorSerializer}
+        operation_id="getHealth", responses={200: HealthSerializer, **describe_errors(503)}
     )
     def get(self, request: Request) -> Response:
         """Report whether this process can query the database."""

@@ -7,7 +7,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
-from core.serializers import ApiErrorSerializer
+from core.serializers import describe_errors
 from news.models import NewsItem
 from news.serializers import NewsItemSerializer, NewsQuerySerializer
 
@@ -21,11 +21,7 @@ class NewsView(APIView):
     @extend_schema(
         operation_id="listNews",
         parameters=[NewsQuerySerializer],
-        responses={
-            200: NewsItemSerializer(many=True),
-            400: ApiErrorSerializer,
-            503: ApiErrorSerializer,
-        },
+        responses={200: NewsItemSerializer(many=True), **describe_errors(400, 503)},
     )
     def get(self, request: Request) -> JsonResponse:
         """List the newest 100 stories of a category, newest first."""

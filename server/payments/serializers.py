@@ -3,7 +3,6 @@ from typing import Any
 from rest_framework import serializers
 
 from payments.models import (
-    MAX_IDEMPOTENCY_KEY_LENGTH,
     Currency,
     FailureReason,
     Payment,
@@ -11,24 +10,12 @@ from payments.models import (
 )
 
 MAX_AMOUNT = 1_000_000
-IDEMPOTENCY_KEY_HEADER = "Idempotency-Key"
-IDEMPOTENCY_KEY_PATTERN = f"^[!-~]{{1,{MAX_IDEMPOTENCY_KEY_LENGTH}}}$"
 
 
 class PriceSerializer(serializers.Serializer[Any]):
     amount = serializers.IntegerField(help_text="Whole rupees.")
     currency = serializers.ChoiceField(choices=Currency.choices)
     easypaisaAvailable = serializers.BooleanField()
-
-
-class PaymentHeadersSerializer(serializers.Serializer[Any]):
-    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
-        message = f"Must be 1 to {MAX_IDEMPOTENCY_KEY_LENGTH} visible ASCII characters."
-        return {
-            IDEMPOTENCY_KEY_HEADER: serializers.RegexField(
-                IDEMPOTENCY_KEY_PATTERN, required=False, error_messages={"invalid": message}
-            )
-        }
 
 
 class PaymentRequestSerializer(serializers.Serializer[Any]):

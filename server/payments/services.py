@@ -30,7 +30,14 @@ def is_easypaisa_available() -> bool:
     return settings.EASYPAISA_ENABLED and easypaisa.is_configured()
 
 
-def get_payment(*, ref: str) -> Payment:
+def get_payment_by_key(idempotency_key: str) -> Payment:
+    try:
+        return Payment.objects.get(idempotency_key=idempotency_key)
+    except Payment.DoesNotExist:
+        raise NotFound("No payment has this Idempotency-Key.") from None
+
+
+def get_payment_by_ref(ref: str) -> Payment:
     try:
         return Payment.objects.get(ref=normalize_ref(ref))
     except Payment.DoesNotExist:

@@ -1,24 +1,27 @@
 from django.conf import settings
 from django.utils.decorators import method_decorator
 from django.views.decorators.cache import never_cache
-from drf_spectacular.utils import OpenApiParameter, extend_schema
+from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.rate_limits import enforce_rate_limit, get_client_identity
-from core.serializers import ApiErrorSerializer
+from core.serializers import describe_errors
+from payments.idempotency_keys import CREATION_KEY_HEADER, LOOKUP_KEY_HEADER
 from payments.models import Currency
 from payments.serializers import (
-    IDEMPOTENCY_KEY_HEADER,
-    IDEMPOTENCY_KEY_PATTERN,
-    PaymentHeadersSerializer,
     PaymentRequestSerializer,
     PaymentResultSerializer,
     PaymentSerializer,
     PriceSerializer,
 )
-from payments.services import get_or_create_payment, get_payment, is_easypaisa_available
+from payments.services import (
+    get_or_create_payment,
+    get_payment_by_key,
+    get_payment_by_ref,
+    is_easypaisa_available,
+)
 
 
 @method_decorator(never_cache, name="dispatch")
@@ -35,41 +38,34 @@ class PriceView(APIView):
         )
 
 
-class PaymentCreateView(APIView):
+@method_decorator(never_cache, name="dispatch")
+class PaymentsView(APIView):
+    @extend_schema(
+        operation_id="findPayment",
+        parameters=[LOOKUP_KEY_HEADER.build_parameter()],
+        responses={200: PaymentSerializer, **describe_errors(400, 404, 429, 503)},
+    )
+    def get(self, request: Request) -> Response:
+        """Find the payment of a POST whose response was lost, without starting a new one."""
+        idempotency_key = LOOKUP_KEY_HEADER.read_key(request)
+        enforce_rate_limit(scope="payment_status", identity=get_client_identity(request))
+        return Response(PaymentSerializer(get_payment_by_key(idempotency_key)).data)
+
     @extend_schema(
         operation_id="createPayment",
-        parameters=[
-            OpenApiParameter(
-                IDEMPOTENCY_KEY_HEADER,
-                location=OpenApiParameter.HEADER,
-                pattern=IDEMPOTENCY_KEY_PATTERN,
-                description=(
-                    "A random value, such as a UUID. A repeated request returns the same payment "
-                    "with its current status."
-                ),
-            )
-        ],
+        parameters=[CREATION_KEY_HEADER.build_parameter()],
         request=PaymentRequestSerializer,
-        responses={
-            200: PaymentSerializer,
-            400: ApiErrorSerializer,
-            409: ApiErrorSerializer,
-            413: ApiErrorSerializer,
-            429: ApiErrorSerializer,
-            503: ApiErrorSerializer,
-        },
+        responses={200: PaymentSerializer, **describe_errors(400, 409, 413, 429, 503)},
     )
     def post(self, request: Request) -> Response:
-        """Store a pending payment. A worker then asks the provider for the customer's approval."""
-        headers = PaymentHeadersSerializer(data=request.headers)
-        headers.is_valid(raise_exception=True)
+        """Queue a pending payment. A repeated key returns that payment with its current status."""
         body = PaymentRequestSerializer(data=request.data)
         body.is_valid(raise_exception=True)
 
         payment = get_or_create_payment(
             account=body.validated_data["account"],
             amount=body.validated_data["amount"],
-            idempotency_key=headers.validated_data.get(IDEMPOTENCY_KEY_HEADER),
+            idempotency_key=CREATION_KEY_HEADER.read_key(request),
             client_identity=get_client_identity(request),
         )
         return Response(PaymentSerializer(payment).data)
@@ -79,14 +75,9 @@ class PaymentCreateView(APIView):
 class PaymentStatusView(APIView):
     @extend_schema(
         operation_id="getPaymentStatus",
-        responses={
-            200: PaymentResultSerializer,
-            404: ApiErrorSerializer,
-            429: ApiErrorSerializer,
-            503: ApiErrorSerializer,
-        },
+        responses={200: PaymentResultSerializer, **describe_errors(404, 429, 503)},
     )
     def get(self, request: Request, ref: str) -> Response:
         """Return a payment's status. Case, spaces and hyphens in `ref` are ignored."""
         enforce_rate_limit(scope="payment_status", identity=get_client_identity(request))
-        return Response(PaymentResultSerializer(get_payment(ref=ref)).data)
+        return Response(PaymentResultSerializer(get_payment_by_ref(ref)).data)

@@ -4,7 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.rate_limits import enforce_rate_limit, get_client_identity
-from core.serializers import ApiErrorSerializer
+from core.serializers import describe_errors
 from translation.serializers import TranslationRequestSerializer, TranslationSerializer
 from translation.services import get_translation_service
 
@@ -13,13 +13,7 @@ class TranslationView(APIView):
     @extend_schema(
         operation_id="translateText",
         request=TranslationRequestSerializer,
-        responses={
-            200: TranslationSerializer,
-            400: ApiErrorSerializer,
-            413: ApiErrorSerializer,
-            429: ApiErrorSerializer,
-            503: ApiErrorSerializer,
-        },
+        responses={200: TranslationSerializer, **describe_errors(400, 413, 429, 503)},
     )
     def post(self, request: Request) -> Response:
         """Translate Urdu text to English. The text is neither stored nor logged."""

@@ -12,6 +12,12 @@ from payments.tests.support import (
     run_queued_jobs,
 )
 
+UUID_KEY = "8f14e45f-ceea-467f-9a36-dedd4bea2543"
+
+
+def find_payment(client, idempotency_key):
+    return client.get("/pay/easypaisa", headers={"Idempotency-Key": idempotency_key})
+
 
 def get_error(response):
     return response.status_code, response.json()["code"]
@@ -105,6 +111,28 @@ def test_refuses_a_key_that_was_used_for_another_request(fields):
     create_payment(idempotency_key="key")
 
     assert get_error(post_payment(idempotency_key="key", **fields)) == (409, "idempotency_conflict")
+
+
+def test_finds_a_payment_by_its_idempotency_key(client):
+    ref = create_payment(idempotency_key=UUID_KEY)
+
+    assert find_payment(client, UUID_KEY).json() == {"ref": ref, "status": "pending"}
+
+
+def test_lookup_of_an_unknown_key_starts_no_payment(client):
+    assert get_error(find_payment(client, UUID_KEY)) == (404, "not_found")
+    assert not Payment.objects.exists()
+
+
+@pytest.mark.parametrize("key", ["", "key"])
+def test_lookup_refuses_a_guessable_key(client, key):
+    create_payment(idempotency_key=key)
+
+    assert get_error(find_payment(client, key)) == (400, "invalid_request")
+
+
+def test_lookup_is_never_cached(client):
+    assert "no-store" in find_payment(client, UUID_KEY).headers["Cache-Control"]
 
 
 def test_is_unavailable_without_complete_credentials(client, settings):
