@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
@@ -12,7 +13,7 @@ import { CREDIT_SECTIONS } from './credits';
 import { useAboutViewModel } from './use-about-view-model';
 
 export function AboutScreen(): ReactElement {
-  const { version, handleOpenCredit } = useAboutViewModel();
+  const { version, handleOpenCredit, handleOpenNotices } = useAboutViewModel();
 
   return (
     <Screen>
@@ -42,6 +43,7 @@ export function AboutScreen(): ReactElement {
         <Text className="px-1 text-caption text-muted">
           Takhti’s word statistics are computed from these sources and shared under CC BY-SA 4.0.
         </Text>
+        <Button variant="secondary" title="Licence notices" onPress={handleOpenNotices} />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,8 +1,17 @@
 import { nativeApplicationVersion } from 'expo-application';
+import { router } from 'expo-router';
 import { useWebBrowser } from '@/hooks/use-web-browser';
 
-type AboutViewModel = { version: string | null; handleOpenCredit: (url: string) => void };
+type AboutViewModel = {
+  version: string | null;
+  handleOpenCredit: (url: string) => void;
+  handleOpenNotices: () => void;
+};
 
 export function useAboutViewModel(): AboutViewModel {
-  return { version: nativeApplicationVersion, handleOpenCredit: useWebBrowser() };
+  return {
+    version: nativeApplicationVersion,
+    handleOpenCredit: useWebBrowser(),
+    handleOpenNotices: () => router.navigate('/license-notices'),
+  };
 }

@@ -1,0 +1,1 @@
+export { LicenseNoticesScreen as default } from '@/screens/license-notices';
