@@ -1,0 +1,73 @@
+import { BUILT_IN_MESSAGES } from '@/constants/built-in-messages';
+import { createMessageSearch } from '.';
+import { createMemoryDependencies } from '../../tools/replay-keys/memory-dependencies';
+
+const UNRELATED_TEXT = 'فون چارج کر لو';
+const { engines } = createMemoryDependencies();
+
+function searchTexts(texts, query) {
+  const search = createMessageSearch(
+    texts.map((text) => ({ text })),
+    engines,
+  );
+  return search.searchMessages(query).map((message) => message.text);
+}
+
+test.each([
+  ['a Roman word', 'eid', 'عید مبارک'],
+  ['a Roman word in capitals', 'SUBAH', 'صبح بخیر'],
+  ['Roman words in any order', 'mubarak salgirah', 'سالگرہ بہت مبارک'],
+  ['a half-typed Roman word', 'salgi', 'سالگرہ مبارک'],
+  ['a half-typed last word', 'eid mu', 'عید مبارک'],
+  ['one Roman word for several Urdu ones', 'inshallah', 'ان شاء اللہ'],
+  ['a Roman phrase', 'assalam o alaikum', 'السلام علیکم'],
+  ['a compound written as two words', 'مبارکباد', 'دلی مبارک باد'],
+  ['mixed scripts', 'عید mubarak', 'عید مبارک'],
+  ['a query with diacritics', 'عِید', 'عید مبارک'],
+  ['a query with confusable Arabic letters', 'ش\u0643ر\u064A\u0647', 'بہت شکریہ'],
+  ['a query in presentation forms', '\uFECB\uFBFF\uFEAA', 'عید مبارک'],
+  ['vocalized Arabic from Urdu letters', 'انا للہ', 'إِنَّا لِلَّهِ'],
+  ['a word between punctuation', 'عید', 'سلام،عید!'],
+  ['a word after a line break', 'عید', 'سلام\nعید'],
+  ['Latin text', 'zoom meet', 'کل Zoom Meeting ہے'],
+  ['Urdu digits from ASCII ones', '14', '۱۴ اگست'],
+  ['an emoji', '🌙', 'چاند🌙'],
+])('finds %s', (_description, query, expectedText) => {
+  expect(searchTexts([UNRELATED_TEXT, expectedText], query)).toEqual([expectedText]);
+});
+
+test('requires every word of the query', () => {
+  expect(searchTexts(['عید کب ہے', 'جمعہ مبارک'], 'eid mubarak')).toEqual([]);
+});
+
+test('does not match inside a word', () => {
+  expect(searchTexts(['سعید بھائی'], 'eid')).toEqual([]);
+});
+
+test('does not match a shorter word that resembles the query', () => {
+  expect(searchTexts(['سب ٹھیک', 'صبر کرو'], 'sabr')).toEqual(['صبر کرو']);
+});
+
+test('ranks a whole word above a prefix', () => {
+  expect(searchTexts(['عیدی دو', 'عید مبارک'], 'eid')).toEqual(['عید مبارک', 'عیدی دو']);
+});
+
+test.each(['', '  ', '(?*'])('returns every message for the query "%s"', (query) => {
+  expect(searchTexts([UNRELATED_TEXT], query)).toEqual([UNRELATED_TEXT]);
+});
+
+test('finds nothing for a word longer than the engine converts', () => {
+  expect(searchTexts([UNRELATED_TEXT], 'a'.repeat(500))).toEqual([]);
+});
+
+test('finds built-in messages by their English topic', () => {
+  const matches = createMessageSearch(BUILT_IN_MESSAGES, engines).searchMessages('condolence');
+
+  expect(matches).toEqual(BUILT_IN_MESSAGES.filter(({ topic }) => topic === 'Condolence'));
+});
+
+test('finds every built-in message by its pasted text', () => {
+  const { searchMessages } = createMessageSearch(BUILT_IN_MESSAGES, engines);
+
+  expect(BUILT_IN_MESSAGES.filter((message) => !searchMessages(message.text).includes(message))).toEqual([]);
+});

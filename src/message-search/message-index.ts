@@ -1,0 +1,51 @@
+import type { QuickMessage } from '@/persistence/quick-message-store';
+import { extractSearchWords } from './search-words';
+
+const MAX_KEY_LENGTH = 2;
+
+/** A search word and the index of every message that contains it. */
+type Posting = { word: string; messageIndexes: readonly number[] };
+
+/** An inverted index over the texts and topics of `messages`. */
+export type MessageIndex = {
+  messages: readonly QuickMessage[];
+  /** A posting is listed under each prefix of its word up to `MAX_KEY_LENGTH`. */
+  postingsByPrefix: ReadonlyMap<string, readonly Posting[]>;
+};
+
+export function buildMessageIndex(messages: readonly QuickMessage[]): MessageIndex {
+  // Normalization is the slow step, so it runs once for each distinct token.
+  const messageIndexesByToken = new Map<string, number[]>();
+  messages.forEach(({ text, topic = '' }, messageIndex) => {
+    for (const token of `${text} ${topic}`.split(' ')) {
+      appendValue(messageIndexesByToken, token, messageIndex);
+    }
+  });
+
+  const postingsByPrefix = new Map<string, Posting[]>();
+  for (const [token, messageIndexes] of messageIndexesByToken) {
+    for (const word of extractSearchWords(token)) {
+      for (let length = 1; length <= Math.min(word.length, MAX_KEY_LENGTH); length++) {
+        appendValue(postingsByPrefix, word.slice(0, length), { word, messageIndexes });
+      }
+    }
+  }
+  return { messages, postingsByPrefix };
+}
+
+/** Returns the postings of the words that start with `prefix`. */
+export function findPostings({ postingsByPrefix }: MessageIndex, prefix: string): Posting[] {
+  const postings = postingsByPrefix.get(prefix.slice(0, MAX_KEY_LENGTH)) ?? [];
+  return postings.filter(({ word }) => word.startsWith(prefix));
+}
+
+export function containsWord(index: MessageIndex, word: string): boolean {
+  return findPostings(index, word).some((posting) => posting.word === word);
+}
+
+/** Skips `value` if it is already the last one for `key`. */
+function appendValue<Value>(valuesByKey: Map<string, Value[]>, key: string, value: Value): void {
+  const values = valuesByKey.get(key);
+  if (!values) valuesByKey.set(key, [value]);
+  else if (values[values.length - 1] !== value) values.push(value);
+}
