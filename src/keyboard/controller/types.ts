@@ -1,8 +1,10 @@
 import type { Subscribe } from '@/utils/change-emitter';
+import type { ReadLanguageFile } from '../engine/types';
 import type { Point } from '../layouts/frame';
 import type { InputField } from './input-field';
 import type { KeyboardScene } from './scene/types';
 import type { TextEditor } from './text-editor';
+import type { TypingDependencies } from './typing';
 
 export type CancelTimer = () => void;
 export type ScheduleTimer = (callback: () => void, delayMs: number) => CancelTimer;
@@ -22,6 +24,11 @@ export type KeyboardHost = {
   showKeyboardPicker?: () => void;
   /** If present, the toolbar has a key that calls it. */
   hideKeyboard?: () => void;
+};
+
+export type KeyboardDependencies = TypingDependencies & {
+  readLanguageFile: ReadLanguageFile;
+  host: KeyboardHost;
 };
 
 export type KeyboardViewport = {

@@ -15,7 +15,13 @@ export function createIconKey(
   accessibilityLabel: string,
   action: KeyAction,
 ): KeyDefinition {
-  return { action, label: { kind: 'icon', icon }, accessibilityLabel, style: 'function', width: WIDE_KEY_WIDTH };
+  return {
+    action,
+    label: { kind: 'icon', icon },
+    accessibilityLabel,
+    style: 'function',
+    width: WIDE_KEY_WIDTH,
+  };
 }
 
 export function createPageKey(page: KeyPage): KeyDefinition {

@@ -37,7 +37,9 @@ export type PositionedKey = {
 };
 
 export function getKeyboardGeometry(width: number, isLandscape: boolean): KeyboardGeometry {
-  const { stripHeight, candidateHeight, rowHeight, rowGap, bottomPadding } = isLandscape ? LANDSCAPE : PORTRAIT;
+  const { stripHeight, candidateHeight, rowHeight, rowGap, bottomPadding } = isLandscape
+    ? LANDSCAPE
+    : PORTRAIT;
   const stripFrame = { x: 0, y: 0, width, height: stripHeight };
   const candidatesFrame = isLandscape
     ? insetFrame(stripFrame, (width * (1 - LANDSCAPE_CANDIDATE_SHARE)) / 2, 0)

@@ -1,0 +1,12 @@
+/** Returns the previous result while every argument is identical to the previous call's. */
+export function memoizeLastCall<Arguments extends unknown[], Result>(
+  computeResult: (...args: Arguments) => Result,
+): (...args: Arguments) => Result {
+  let lastCall: { args: Arguments; result: Result } | null = null;
+  return (...args) => {
+    if (!lastCall || lastCall.args.some((argument, index) => argument !== args[index])) {
+      lastCall = { args, result: computeResult(...args) };
+    }
+    return lastCall.result;
+  };
+}

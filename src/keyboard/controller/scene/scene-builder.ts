@@ -1,0 +1,162 @@
+import type { Settings } from '@/persistence/settings-store';
+import { getKeyRows } from '../../layouts';
+import { PANEL_ROW } from '../../layouts/function-keys';
+import { getKeyboardGeometry } from '../../layouts/geometry';
+import type { LayoutOptions } from '../../layouts/types';
+import { isControl, type Control, type Popup, type SceneElement } from '../control';
+import type { FieldPolicy } from '../field-policy';
+import type { Panel } from '../panel';
+import type { Press } from '../touch-tracker';
+import type { KeyboardViewport } from '../types';
+import type { TypingState } from '../typing';
+import { createCandidateBar, createMoreCandidates } from './candidates';
+import { createEmojiGrid, createEmojiSearchHeader, createEmojiTabs } from './emoji-panel';
+import { createKeyControls } from './keys';
+import { memoizeLastCall } from './memoize-last-call';
+import { createMessageGrid, createMessageTabs } from './messages-panel';
+import type { SceneStyle } from './nodes';
+import { createAppOnlyDialog, createForgetDialog } from './notices';
+import { createPopupBackdrop, createPressNodes } from './overlay';
+import { createPreviewStrip, createToolbar } from './preview-strip';
+import { KEYBOARD_THEMES, type KeyboardThemeName } from './themes';
+import type { KeyboardScene, SceneGrid, SceneLayer } from './types';
+
+export type SceneInput = {
+  viewport: KeyboardViewport;
+  themeSetting: Settings['keyboardTheme'];
+  policy: FieldPolicy;
+  layout: LayoutOptions;
+  typingState: TypingState;
+  panel: Panel | null;
+  presses: readonly Press[];
+  modalPopup: Popup | null;
+  canHide: boolean;
+};
+
+/** `controls` is in hit-testing order. */
+export type InteractiveScene = { scene: KeyboardScene; controls: readonly Control[]; style: SceneStyle };
+
+type Layer = { nodes: SceneLayer; controls: readonly Control[] };
+
+const EMPTY_LAYER: Layer = { nodes: [], controls: [] };
+
+/** Builds scenes, and reuses each layer whose inputs have not changed. */
+export class SceneBuilder {
+  private readonly getStyle = memoizeLastCall(createStyle);
+  private readonly getToolbar = memoizeLastCall(createToolbar);
+  private readonly getHeader = memoizeLastCall(createHeader);
+  private readonly getKeys = memoizeLastCall(createKeys);
+  private readonly getGrid = memoizeLastCall(createGrid);
+  private readonly getOverlay = memoizeLastCall(createOverlay);
+  private lastLayout: LayoutOptions | null = null;
+
+  buildScene(input: SceneInput): InteractiveScene {
+    const { viewport, themeSetting, policy, panel, modalPopup } = input;
+    const systemThemeName = viewport.isDarkMode ? 'dark' : 'light';
+    const themeName = themeSetting === 'system' ? systemThemeName : themeSetting;
+    const style = this.getStyle(viewport.width, viewport.isLandscape, themeName);
+    const toolbar = this.getToolbar(policy.allowsVoice, input.canHide, style);
+    const hasWidth = viewport.width > 0;
+    const header = hasWidth ? this.getHeader(panel, input.typingState, toolbar, style) : EMPTY_LAYER;
+    const keys = hasWidth ? this.getKeys(panel?.type, this.reuseLayout(input.layout), style) : EMPTY_LAYER;
+    const overlay = this.getOverlay(modalPopup, input.presses, policy.allowsKeyPreview, style);
+    const nextKeyboardKey = keys.controls.find(({ action }) => action.type === 'showKeyboardPicker');
+
+    const scene: KeyboardScene = {
+      width: style.geometry.width,
+      height: style.geometry.height,
+      themeName,
+      backgroundColor: style.theme.background,
+      header: header.nodes,
+      keys: keys.nodes,
+      grid: this.getGrid(panel, style),
+      overlay: overlay.nodes,
+      isOverlayModal: modalPopup !== null,
+      nextKeyboardKeyFrame: nextKeyboardKey?.hitFrame ?? null,
+      voiceSession: panel?.type === 'voice' ? panel.session : null,
+    };
+    return { scene, style, controls: modalPopup ? overlay.controls : keys.controls.concat(header.controls) };
+  }
+
+  /** Returns the previous options object if it equals `layout`. */
+  private reuseLayout(layout: LayoutOptions): LayoutOptions {
+    if (!this.lastLayout || JSON.stringify(this.lastLayout) !== JSON.stringify(layout))
+      this.lastLayout = layout;
+    return this.lastLayout;
+  }
+}
+
+function createStyle(width: number, isLandscape: boolean, themeName: KeyboardThemeName): SceneStyle {
+  return { geometry: getKeyboardGeometry(width, isLandscape), theme: KEYBOARD_THEMES[themeName] };
+}
+
+function createLayer(elements: readonly SceneElement[]): Layer {
+  if (elements.length === 0) return EMPTY_LAYER;
+  return { nodes: elements.map(({ node }) => node), controls: elements.filter(isControl) };
+}
+
+function createHeader(panel: Panel | null, state: TypingState, toolbar: Control[], style: SceneStyle): Layer {
+  switch (panel?.type) {
+    case undefined:
+    case 'moreCandidates':
+      return createLayer([
+        ...createPreviewStrip(state.preview, toolbar, style),
+        ...createCandidateBar(state, panel !== null, style),
+        ...(panel ? createMoreCandidates(panel.candidates, state, style) : []),
+      ]);
+    case 'emoji':
+      return createLayer(createEmojiTabs(panel, style));
+    case 'emojiSearch':
+      return createLayer(createEmojiSearchHeader(panel, style));
+    case 'messages':
+      return createLayer(createMessageTabs(panel, style));
+    case 'forgetCandidate':
+      return createLayer(createForgetDialog(panel.text, style));
+    case 'appOnlyFeature':
+      return createLayer(createAppOnlyDialog(panel.feature, style));
+    case 'voice':
+      return EMPTY_LAYER;
+  }
+}
+
+function createKeys(panelType: Panel['type'] | undefined, layout: LayoutOptions, style: SceneStyle): Layer {
+  switch (panelType) {
+    case undefined:
+    case 'emojiSearch':
+      return createLayer(createKeyControls(getKeyRows(layout), style));
+    case 'emoji':
+    case 'messages':
+    case 'moreCandidates':
+      return createLayer(createKeyControls([PANEL_ROW], style));
+    case 'forgetCandidate':
+    case 'appOnlyFeature':
+    case 'voice':
+      return EMPTY_LAYER;
+  }
+}
+
+function createGrid(panel: Panel | null, style: SceneStyle): SceneGrid | null {
+  if (panel?.type === 'emoji') return createEmojiGrid(panel, style);
+  return panel?.type === 'messages' ? createMessageGrid(panel, style) : null;
+}
+
+function createOverlay(
+  modalPopup: Popup | null,
+  presses: readonly Press[],
+  allowsKeyPreview: boolean,
+  style: SceneStyle,
+): Layer {
+  if (!modalPopup) return { nodes: createPressNodes(presses, allowsKeyPreview, style), controls: [] };
+  const { background, options } = modalPopup;
+  const backdrop = createPopupBackdrop(style);
+  const optionPresses = presses.filter(({ control }) => options.includes(control));
+  return {
+    nodes: [
+      backdrop.node,
+      background,
+      ...options.map(({ node }) => node),
+      ...createPressNodes(optionPresses, false, style),
+    ],
+    controls: [...options, backdrop],
+  };
+}
