@@ -1,0 +1,86 @@
+import { expect, saveScreenshot, setDevSwitch, test } from '../support/app';
+import {
+  focusField,
+  getCandidate,
+  getKey,
+  holdControl,
+  longPressControl,
+  openPlaygroundField,
+  tapKey,
+  tapKeys,
+} from '../support/keyboard';
+
+async function captureAfterTap(page, keyName, screenshotName) {
+  await tapKey(page, keyName);
+  await saveScreenshot(page, screenshotName);
+}
+
+async function capturePopup(page, keyName, screenshotName) {
+  await holdControl(page, getKey(page, keyName));
+  await expect(page.getByTestId(/^popup-/).first()).toBeVisible();
+  await saveScreenshot(page, screenshotName);
+  await page.mouse.up();
+}
+
+test('Roman Urdu typing', async ({ page }) => {
+  const field = await openPlaygroundField(page, 'Message');
+  await saveScreenshot(page, 'keyboard-idle');
+  await tapKeys(page, 'aap kaise');
+  await saveScreenshot(page, 'keyboard-roman');
+  await captureAfterTap(page, 'More suggestions', 'keyboard-more-candidates');
+  await getCandidate(page, 4).tap();
+  await field.clear();
+  await tapKeys(page, 'kaise');
+  await longPressControl(page, getCandidate(page, 1));
+  await saveScreenshot(page, 'keyboard-forget');
+  await tapKey(page, 'Forget');
+  await tapKeys(page, ' khenchein');
+  await holdControl(page, getKey(page, 'g'));
+  await saveScreenshot(page, 'keyboard-key-preview');
+  await page.mouse.up();
+  await capturePopup(page, '۔', 'keyboard-punctuation-popup');
+  await longPressControl(page, getKey(page, 'Switch language'));
+  await longPressControl(page, getKey(page, 'Switch language'));
+  await saveScreenshot(page, 'keyboard-latin-lock');
+});
+
+test('modes, pages and field types', async ({ page }) => {
+  const field = await openPlaygroundField(page, 'Message', { settings: { defaultMode: 'urdu' } });
+  await tapKeys(page, 'بہت ');
+  await saveScreenshot(page, 'keyboard-urdu');
+  await capturePopup(page, 'ی', 'keyboard-urdu-popup');
+  await captureAfterTap(page, 'Shift', 'keyboard-urdu-shifted');
+  await captureAfterTap(page, 'Symbols', 'keyboard-symbols');
+  await captureAfterTap(page, 'More symbols', 'keyboard-symbols-more');
+  await tapKey(page, 'Letters');
+  await tapKey(page, 'Switch language');
+  await setDevSwitch(page, 'systemTheme', 'light');
+  await field.clear();
+  await tapKeys(page, 'We recieve');
+  await saveScreenshot(page, 'keyboard-english-light');
+  await focusField(page, 'Phone number');
+  await saveScreenshot(page, 'keyboard-digits');
+  await setDevSwitch(page, 'platform', 'ios');
+  await focusField(page, 'Web address');
+  await capturePopup(page, '.', 'keyboard-url-ios');
+});
+
+test('panels', async ({ page }) => {
+  await openPlaygroundField(page, 'Message');
+  await captureAfterTap(page, 'Emoji', 'keyboard-emoji');
+  await page.getByTestId('keyboard-grid').hover();
+  await page.mouse.wheel(0, 1000);
+  await page.getByText('👍').scrollIntoViewIfNeeded();
+  await longPressControl(page, page.getByText('👍'));
+  await saveScreenshot(page, 'keyboard-emoji-skin-tones');
+  await getKey(page, 'Close options').tap({ position: { x: 5, y: 280 } });
+  await captureAfterTap(page, 'Recent', 'keyboard-emoji-empty');
+  await tapKey(page, 'Search emoji');
+  await tapKeys(page, 'dil');
+  await saveScreenshot(page, 'keyboard-emoji-search');
+  await tapKey(page, 'Search');
+  await tapKey(page, 'Letters');
+  await captureAfterTap(page, 'Quick messages', 'keyboard-messages');
+  await captureAfterTap(page, 'Islamic', 'keyboard-messages-islamic');
+  await captureAfterTap(page, 'My messages', 'keyboard-messages-empty');
+});
