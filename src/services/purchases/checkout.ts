@@ -1,0 +1,28 @@
+import { payWithEasypaisa, type EasypaisaOrder, type EasypaisaResult } from './easypaisa-payment';
+import { isOutcomeUnknown } from './entitlement';
+import { recheckPurchases } from './restore';
+import { buyFromStore, type StoreResult } from './store-purchase';
+import type { PaymentDependencies } from './types';
+
+export type Order = EasypaisaOrder | { method: 'store' };
+export type CheckoutResult =
+  EasypaisaResult | StoreResult | 'alreadyPaid' | 'earlierPaymentPending' | 'needsConfirmation';
+
+/**
+ * Starts a payment unless an earlier one is paid, pending on the server or impossible to check.
+ * If an earlier outcome is still unknown after the check, it requires `isRepeatConfirmed`.
+ */
+export async function startCheckout(
+  dependencies: PaymentDependencies,
+  order: Order,
+  { isRepeatConfirmed = false } = {},
+): Promise<CheckoutResult> {
+  const { purchaseStore, settingsStore } = dependencies;
+  const checkResults = await recheckPurchases(dependencies);
+  if (settingsStore.getSettings().adsRemoved) return 'alreadyPaid';
+  if (checkResults.includes('pending')) return 'earlierPaymentPending';
+  if (checkResults.includes('unreachable')) return 'offline';
+  if (!isRepeatConfirmed && purchaseStore.getRecords().some(isOutcomeUnknown)) return 'needsConfirmation';
+
+  return order.method === 'store' ? buyFromStore(dependencies) : payWithEasypaisa(dependencies, order);
+}

@@ -1,0 +1,33 @@
+import type { Purchase } from '@/persistence/purchase-store';
+import type { PaymentDependencies } from './types';
+
+export function isPaid({ status }: Purchase): boolean {
+  return status === 'paid';
+}
+
+/** True if the user may have been charged, or may still be. */
+export function isOutcomeUnknown({ status, failureReason }: Purchase): boolean {
+  return status === 'pending' || failureReason === 'timeout';
+}
+
+/** Sets `adsRemoved` if a purchase is paid, which also repairs a corrupted setting. */
+export function grantEntitlementIfPaid({ purchaseStore, settingsStore }: PaymentDependencies): void {
+  if (!settingsStore.getSettings().adsRemoved && purchaseStore.getRecords().some(isPaid))
+    settingsStore.updateSettings({ adsRemoved: true });
+}
+
+/**
+ * Saves `purchase` and updates `adsRemoved`. Only the refund of the last paid purchase clears it,
+ * so a missing or corrupted purchase record never brings the ads back.
+ */
+export function savePurchase(dependencies: PaymentDependencies, purchase: Purchase): void {
+  const { purchaseStore, settingsStore } = dependencies;
+  const paidPurchases = purchaseStore.getRecords().filter(isPaid);
+  const isOnlyPaidPurchase = paidPurchases.length === 1 && paidPurchases[0].id === purchase.id;
+
+  // With the writes in this order, the next launch repairs a crash between any two of them.
+  if (purchase.status === 'refunded' && isOnlyPaidPurchase)
+    settingsStore.updateSettings({ adsRemoved: false });
+  purchaseStore.saveRecord(purchase.id, purchase);
+  grantEntitlementIfPaid(dependencies);
+}

@@ -1,0 +1,31 @@
+import type { AdService, Banner } from './types';
+
+const HOUSE_BANNERS: Banner[] = [
+  {
+    title: 'Your name, your spelling',
+    description: 'Teach Takhti a new word',
+    icon: 'school-outline',
+    color: 'success',
+    route: '/learned-words/add',
+  },
+  {
+    title: 'Poetry on your pictures',
+    description: 'Make a card worth sending',
+    icon: 'color-palette-outline',
+    color: 'pink',
+    route: '/photo-text',
+  },
+  {
+    title: 'Too long to type?',
+    description: 'Say it, and Takhti writes it',
+    icon: 'mic-outline',
+    color: 'blue',
+    route: '/voice',
+  },
+];
+
+/** Serves the bundled banners in rotation. They need no network and collect nothing. */
+export function createHouseAds(): AdService {
+  let loadCount = 0;
+  return { loadBanner: async () => HOUSE_BANNERS[loadCount++ % HOUSE_BANNERS.length] };
+}
