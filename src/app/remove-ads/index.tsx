@@ -1,0 +1,1 @@
+export { RemoveAdsScreen as default } from '@/screens/remove-ads';

@@ -1,0 +1,1 @@
+export { ReceiptCodeScreen as default } from '@/screens/receipt-code';

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { useForegroundListener } from '@/hooks/use-foreground-listener';
+import { usePaymentDependencies, usePurchases } from '@/hooks/use-purchases';
+import { isPendingEasypaisa } from '@/services/purchases/easypaisa-payment';
+import { startPolling } from '@/services/purchases/payment-polling';
+import { recheckPurchases } from '@/services/purchases/restore';
+import { recordTransaction } from '@/services/purchases/store-purchase';
+import { isOutcomeUnknown } from '@/services/purchases/entitlement';
+
+export function usePurchaseSync(): void {
+  const dependencies = usePaymentDependencies();
+  const purchases = usePurchases();
+  const pendingPurchaseId = purchases.find(isPendingEasypaisa)?.id;
+
+  useEffect(() => {
+    const unsubscribe = dependencies.billing.subscribe((transaction) =>
+      recordTransaction(dependencies, transaction),
+    );
+    void recheckPurchases(dependencies);
+    return unsubscribe;
+  }, [dependencies]);
+
+  useEffect(() => {
+    if (pendingPurchaseId !== undefined) return startPolling(dependencies, pendingPurchaseId);
+  }, [dependencies, pendingPurchaseId]);
+
+  useForegroundListener(() => {
+    if (purchases.some(isOutcomeUnknown)) void recheckPurchases(dependencies);
+  });
+}
