@@ -38,6 +38,8 @@ export function UrduText({
           marginTop: -overhang,
           marginHorizontal: -overhang,
         },
+        // By default Android clips ink at the inner edge of the padding. Truncated text has to clip.
+        textProps.numberOfLines === undefined && { overflow: 'visible' },
         style,
       ]}
       {...textProps}
