@@ -5,5 +5,7 @@ jest.mock('../../modules/system-keyboard', () => ({
     openSystemSettings: jest.fn(async () => {}),
     openAppUrl: jest.fn(async () => {}),
     isActivityResumed: jest.fn(async () => true),
+    writeSharedFile: jest.fn(async () => {}),
+    excludeStoresFromBackup: jest.fn(async () => {}),
   },
 }));
