@@ -1,0 +1,1 @@
+export { VoicePermissionScreen as default } from '@/screens/voice-permission';

@@ -1,0 +1,1 @@
+export { VoiceHistoryScreen as default } from '@/screens/voice-history';

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { PHASE_CAPTIONS } from '@/voice/voice-messages';
+import { hasText } from '@/voice/voice-state';
+import { ModeToggle } from './components/ModeToggle';
+import { RecorderBar } from './components/RecorderBar';
+import { Transcript } from './components/Transcript';
+import { useVoiceViewModel } from './use-voice-view-model';
+
+export function VoiceScreen(): ReactElement {
+  const {
+    state,
+    errorContent,
+    micControl,
+    transcriptActions,
+    isEditing,
+    hasOutput,
+    handleModeSelect,
+    handleCopy,
+    handleShare,
+    handleOpenHistory,
+  } = useVoiceViewModel();
+  const errorColor = errorContent?.isWarning ? 'warning' : 'accentText';
+
+  return (
+    <Screen>
+      <ScreenHeader title="Voice">
+        {isEditing ? (
+          <Chip title="Done" isFilled onPress={() => Keyboard.dismiss()} />
+        ) : (
+          <IconButton icon="time-outline" label="History" onPress={handleOpenHistory} />
+        )}
+      </ScreenHeader>
+      {!isEditing && <ModeToggle mode={state.mode} onSelect={handleModeSelect} />}
+      <ScreenScrollView contentContainerClassName="grow gap-3 px-5 pb-2">
+        {errorContent && !hasText(state.transcript) ? (
+          <EmptyState {...errorContent} color={errorColor} />
+        ) : (
+          <>
+            {errorContent && <Notice {...errorContent} color={errorColor} message={errorContent.title} />}
+            <Transcript state={state} {...transcriptActions} />
+          </>
+        )}
+      </ScreenScrollView>
+      {!isEditing && (
+        <RecorderBar
+          micControl={micControl}
+          caption={PHASE_CAPTIONS[state.phase]}
+          hasOutput={hasOutput}
+          onCopy={handleCopy}
+          onShare={handleShare}
+        />
+      )}
+    </Screen>
+  );
+}

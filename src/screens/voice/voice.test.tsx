@@ -1,0 +1,91 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { AppState } from 'react-native';
+import {
+  emitSpeech,
+  emitSpeechEvent,
+  finishListening,
+  selectTranslationMode,
+} from '@tests/support/native-speech';
+import { createTestServices, pressButton, renderApp } from '@tests/support/render-app';
+
+beforeEach(() => jest.clearAllMocks());
+
+async function renderSpeaking(text, services = createTestServices()) {
+  await renderApp('/voice', services);
+  await pressButton('Start listening');
+  await emitSpeech(text);
+}
+
+async function moveToBackground() {
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+  );
+}
+
+test('shows partial text while listening', async () => {
+  await renderSpeaking('سلام');
+
+  expect(screen.getByText(/سلام/)).toBeOnTheScreen();
+});
+
+test('keeps the text heard before an error', async () => {
+  await renderSpeaking('سلام');
+
+  await emitSpeechEvent('error', { error: 'network' });
+
+  expect(screen.getByText('Voice input unavailable')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Urdu transcript')).toHaveDisplayValue('سلام');
+});
+
+test.each([
+  ['the app moves to the background', moveToBackground],
+  ['the screen closes', () => pressButton('Back')],
+  ['the history covers the screen', () => pressButton('History')],
+])('releases the microphone when %s', async (_description, leaveScreen) => {
+  await renderSpeaking('سلام');
+
+  await leaveScreen();
+
+  expect(ExpoSpeechRecognitionModule.abort).toHaveBeenCalledTimes(1);
+});
+
+test('listens although the permission dialog paused the app', async () => {
+  let resolveRequest;
+  await renderApp('/voice');
+  ExpoSpeechRecognitionModule.getPermissionsAsync.mockResolvedValueOnce({ status: 'undetermined' });
+  ExpoSpeechRecognitionModule.requestPermissionsAsync.mockReturnValueOnce(
+    new Promise((resolve) => (resolveRequest = resolve)),
+  );
+  await pressButton('Start listening');
+
+  await moveToBackground();
+  await act(async () => resolveRequest({ granted: true }));
+
+  expect(screen.getByText('Listening… tap to finish')).toBeOnTheScreen();
+});
+
+test('replaces Retry with "Speak again to translate" when the Urdu is edited', async () => {
+  await renderSpeaking('سلام');
+  await selectTranslationMode();
+  await finishListening();
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await fireEvent.changeText(screen.getByLabelText('Urdu transcript'), 'سلام دوست');
+
+  expect(screen.getByText(/Speak again to translate/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('shares the edited English', async () => {
+  const services = createTestServices({ textSharing: { shareText: jest.fn(async () => {}) } });
+  services.apiClient.defaults.adapter = async () => ({ data: { english: 'Hello.' } });
+  await renderSpeaking('سلام', services);
+  await selectTranslationMode();
+  await finishListening();
+  await fireEvent.changeText(await screen.findByDisplayValue('Hello.'), 'Hello, friend.');
+
+  await pressButton('Share');
+
+  expect(services.textSharing.shareText).toHaveBeenCalledWith('Hello, friend.');
+});
