@@ -341,9 +341,11 @@ components:
       properties:
         title:
           type: string
+          maxLength: 500
         link:
           type: string
           format: uri
+          maxLength: 2000
         publishedAt:
           type: string
           format: date-time

@@ -9,7 +9,11 @@ from dateutil import parser
 PAKISTAN_TIME_ZONE = ZoneInfo("Asia/Karachi")
 UTC_OFFSET_HOURS = {
     "PKT": 5,
+    "IST": 5.5,
     "UT": 0,
+    "BST": 1,
+    "CET": 1,
+    "CEST": 2,
     "EST": -5,
     "EDT": -4,
     "CST": -6,
@@ -19,10 +23,16 @@ UTC_OFFSET_HOURS = {
     "PST": -8,
     "PDT": -7,
 }
-UTC_OFFSET_SECONDS = {name: hours * 60 * 60 for name, hours in UTC_OFFSET_HOURS.items()}
+UTC_OFFSET_SECONDS = {name: int(hours * 60 * 60) for name, hours in UTC_OFFSET_HOURS.items()}
 
-# dateutil reverses the sign of "GMT+5", as POSIX does, and rejects "(Pakistan Standard Time)".
-REDUNDANT_ZONE_NAME = re.compile(r"(GMT|UTC)\s*(?=[+-]\d)|\([^()]*\)")
+REDUNDANT_ZONE_NAME = re.compile(
+    r"""
+    (GMT|UTC)\s*(?=[+-]\d)           # dateutil reverses the sign of "GMT+5", as POSIX does.
+    | (?<=\s[+-]\d{4})\s+[A-Z]{3,4}  # It rejects "+0500 PKT".
+    | \([^()]*\)                     # It rejects "(Pakistan Standard Time)".
+    """,
+    re.VERBOSE,
+)
 
 # Supplies the parts that a date omits. A result with this year has no usable year of its own.
 DEFAULT_DATE = datetime(1970, 1, 1, tzinfo=PAKISTAN_TIME_ZONE)
@@ -30,12 +40,12 @@ DEFAULT_DATE = datetime(1970, 1, 1, tzinfo=PAKISTAN_TIME_ZONE)
 
 def parse_date(text: str) -> datetime | None:
     """Read `text` by Pakistani convention (day first, Pakistan time) unless it states otherwise."""
-    starts_with_year = re.match(r"\s*\d{4}", text) is not None
+    is_year_first = re.match(r"\D*\d{4}", text) is not None
     try:
         date: datetime = parser.parse(
             REDUNDANT_ZONE_NAME.sub("", text),
             default=DEFAULT_DATE,
-            dayfirst=not starts_with_year,
+            dayfirst=not is_year_first,
             tzinfos=UTC_OFFSET_SECONDS,
         )
         return date.astimezone(UTC) if date.year > DEFAULT_DATE.year else None

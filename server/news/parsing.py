@@ -13,8 +13,6 @@ from news.models import MAX_TITLE_LENGTH
 
 NON_TEXT_ELEMENTS = re.compile(r"<br\s*/?>|<(script|style)\b[^<]*</\1>", re.IGNORECASE)
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\ufeff]")
-# feedparser's last resorts for bytes that it cannot decode. Neither can represent Urdu.
-GUESSED_ENCODINGS = {"windows-1252", "iso-8859-2"}
 
 
 class FeedError(Exception):
@@ -30,9 +28,12 @@ class Story:
 
 def parse_feed(document: bytes, *, base_url: str) -> list[Story]:
     """Return the RSS or Atom entries that have a title and a web link, one for each link."""
+    # One invalid byte, as in a summary truncated inside a character, would make feedparser read
+    # every title as Windows-1252.
+    text = document.decode("utf-8", errors="replace")
     feed = feedparser.parse(
-        BytesIO(document),
-        # UTF-8 takes precedence because some UTF-8 feeds declare ISO-8859-1.
+        BytesIO(text.encode()),
+        # This charset overrides the XML declaration: some UTF-8 feeds declare ISO-8859-1.
         response_headers={
             "content-type": "application/xml; charset=utf-8",
             "content-location": base_url,
@@ -40,22 +41,20 @@ def parse_feed(document: bytes, *, base_url: str) -> list[Story]:
         resolve_relative_uris=False,
     )
     if not feed.get("version"):
-        raise FeedError("The response is not an RSS or Atom feed.")
-    if feed.encoding in GUESSED_ENCODINGS:
-        raise FeedError("The feed is not valid UTF-8 and declares no encoding that supports Urdu.")
+        raise FeedError("The response is not an RSS or Atom feed in UTF-8.")
 
     stories_by_link: dict[str, Story] = {}
     for story in filter(None, map(_parse_entry, feed.entries)):
         stories_by_link.setdefault(story.link, story)
     if not stories_by_link:
-        raise FeedError("The feed has no entry with a title and an http(s) link.")
+        raise FeedError("The feed has no entry with a UTF-8 title and an http(s) link.")
     return list(stories_by_link.values())
 
 
 def _parse_entry(entry: feedparser.FeedParserDict) -> Story | None:
     title = _convert_to_plain_text(entry.get("title", ""))
     link = normalize_link(entry.get("link", ""))
-    if not title or link is None:
+    if not title or "\N{REPLACEMENT CHARACTER}" in title or link is None:
         return None
     if len(title) > MAX_TITLE_LENGTH:
         title = title[: MAX_TITLE_LENGTH - 1] + "…"

@@ -2,18 +2,16 @@ from typing import Any
 
 from rest_framework import serializers
 
-from news.models import NewsCategory
+from news.models import NewsCategory, NewsItem
 
 
 class NewsQuerySerializer(serializers.Serializer[Any]):
     category = serializers.ChoiceField(choices=NewsCategory.choices)
 
 
-class NewsItemSerializer(serializers.Serializer[Any]):
-    title = serializers.CharField()
-    link = serializers.URLField()
+class NewsItemSerializer(serializers.ModelSerializer[NewsItem]):
     publishedAt = serializers.DateTimeField(source="published_at")
 
-    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
-        # A class attribute named `source` would shadow `Field.source`.
-        return {**super().get_fields(), "source": serializers.CharField()}
+    class Meta:
+        model = NewsItem
+        fields = ("title", "link", "publishedAt", "source")

@@ -22,7 +22,7 @@ EQUIVALENT_DOCUMENTS = {
     "leading-blank-lines": f"\n\n{RSS}".encode(),
     "no-declaration": build_rss(build_item(), declared_encoding=None).encode(),
     "wrong-declaration": build_rss(build_item(), declared_encoding="ISO-8859-1").encode(),
-    "utf-16": build_rss(build_item(), declared_encoding="UTF-16").encode("utf-16"),
+    "invalid-byte": RSS.encode().replace(b"</item>", b"<description>\xd8</description></item>"),
     "character-references": RSS.encode("ascii", "xmlcharrefreplace"),
     "cdata": build_rss(build_item(f"<![CDATA[ {TITLE} ]]>", f"<![CDATA[ {LINK} ]]>")).encode(),
     "relative-link": build_rss(build_item(link="/story")).encode(),
@@ -91,6 +91,9 @@ def test_rejects_a_feed_without_usable_entries():
         parse_items()
 
 
-def test_rejects_invalid_utf8_instead_of_corrupting_the_titles():
-    with pytest.raises(FeedError, match="not valid UTF-8"):
-        parse_feed(RSS.encode().replace(b"Example", b"\xd8"), base_url=FEED_URL)
+@pytest.mark.parametrize("encoding", ["utf-16", "windows-1256"])
+def test_rejects_another_encoding_instead_of_corrupting_the_titles(encoding):
+    document = build_rss(build_item(title="خبر"), declared_encoding=encoding).encode(encoding)
+
+    with pytest.raises(FeedError, match="UTF-8"):
+        parse_feed(document, base_url=FEED_URL)
