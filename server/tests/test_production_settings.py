@@ -10,17 +10,15 @@ from tests.support import run_manage_command
 PRODUCTION_PACKAGES = ["config", "core", "news", "payments", "translation"]
 
 
-def run_deployment_check(**environment):
-    return run_manage_command(
-        "check",
-        "--deploy",
-        "--fail-level=WARNING",
-        DJANGO_SETTINGS_MODULE="config.settings.production",
-        SECRET_KEY=secrets.token_urlsafe(50),
-        ALLOWED_HOSTS="api.example.com",
-        DATABASE_URL=settings.DATABASE_URL,
-        **environment,
-    )
+def run_deployment_check(**overrides):
+    environment = {
+        "DJANGO_SETTINGS_MODULE": "config.settings.production",
+        "SECRET_KEY": secrets.token_urlsafe(50),
+        "ALLOWED_HOSTS": "api.example.com",
+        "DATABASE_URL": settings.DATABASE_URL,
+        **overrides,
+    }
+    return run_manage_command("check", "--deploy", "--fail-level=WARNING", **environment)
 
 
 def test_production_settings_pass_the_deployment_check():
@@ -32,6 +30,7 @@ def test_production_settings_pass_the_deployment_check():
 @pytest.mark.parametrize(
     ("name", "value", "expected_message"),
     [
+        ("SECRET_KEY", "", "SECRET_KEY must not be empty"),
         ("RATE_LIMIT_TRANSLATION", "5/week", "'5/week' must be N/minute"),
         ("NEWS_FEEDS", '[{"source": "Example"}]', "NEWS_FEEDS entry"),
     ],

@@ -13,7 +13,12 @@ BASE_DIRECTORY = Path(__file__).resolve().parents[2]
 
 def build_database_settings(url: str) -> dict[str, Any]:
     database = env.db_url_config(url)
-    options = {"connect_timeout": 5, **database.get("OPTIONS", {})}
+    options = {
+        "connect_timeout": 5,
+        # PostgreSQL logs the text of a failed statement, which must not hold an account number.
+        "server_side_binding": True,
+        **database.get("OPTIONS", {}),
+    }
     return {**database, "OPTIONS": options, "CONN_MAX_AGE": 60, "CONN_HEALTH_CHECKS": True}
 
 
@@ -51,6 +56,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.error_handlers.handle_api_exception",
+    # An error message can quote an unpaired surrogate, which UTF-8 cannot encode unescaped.
+    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
     "NUM_PROXIES": 0,
 }

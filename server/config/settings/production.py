@@ -1,11 +1,17 @@
 """The default settings: read from the environment, then from server/.env."""
 
+from django.core.exceptions import ImproperlyConfigured
+
 from config.settings.base import *
 from news.default_feeds import DEFAULT_FEEDS
 
 env.read_env(BASE_DIRECTORY / ".env")
 
 SECRET_KEY = env.str("SECRET_KEY")
+# Django rejects an empty key only when it is first used, which /health never does.
+if not SECRET_KEY:
+    raise ImproperlyConfigured("SECRET_KEY must not be empty.")
+
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DATABASES = {"default": build_database_settings(env.str("DATABASE_URL"))}
 
