@@ -2,6 +2,7 @@ import threading
 
 import pytest
 from django.core.cache import cache
+from django.utils import timezone
 from rest_framework.test import APIClient
 
 from dev.fake_easypaisa import FakeEasypaisa, build_merchant_settings
@@ -20,6 +21,12 @@ def clear_process_caches():
 @pytest.fixture
 def client(db):
     return APIClient()
+
+
+@pytest.fixture
+def frozen_time(time_machine):
+    """Keeps the requests of a test in one rate limit window."""
+    time_machine.move_to(timezone.now(), tick=False)
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 """Fixed-window rate limits, counted in PostgreSQL so that they hold across processes.
 
-Django REST framework's throttles read and write a cache in two steps, which lets concurrent
-requests exceed the limit.
+Django REST framework's built-in throttles read and write a cache in two steps, which lets
+concurrent requests exceed the limit.
 """
 
 import ipaddress
@@ -49,8 +49,8 @@ def get_client_identity(request: Request) -> str:
     return str(address.ipv4_mapped or network)
 
 
-def enforce_rate_limit(*, scope: str, identity: str) -> None:
-    """Count one request, or raise `Throttled` if `identity` has reached a limit of `scope`."""
+def count_request(*, scope: str, identity: str) -> float | None:
+    """Count one request. Return the seconds to wait if it exceeds a limit of `scope`."""
     now = timezone.now()
     for rate in map(parse_rate, settings.RATE_LIMITS[scope]):
         window_index = int(now.timestamp()) // rate.window_seconds
@@ -63,7 +63,14 @@ def enforce_rate_limit(*, scope: str, identity: str) -> None:
         RateLimitCounter.objects.bulk_create([counter], ignore_conflicts=True)
         below_limit = RateLimitCounter.objects.filter(key=key, request_count__lt=rate.max_requests)
         if below_limit.update(request_count=F("request_count") + 1) == 0:
-            raise Throttled(wait=(expires_at - now).total_seconds())
+            return (expires_at - now).total_seconds()
+    return None
+
+
+def enforce_rate_limit(*, scope: str, identity: str) -> None:
+    wait_seconds = count_request(scope=scope, identity=identity)
+    if wait_seconds is not None:
+        raise Throttled(wait=wait_seconds)
 
 
 def delete_expired_counters() -> None:

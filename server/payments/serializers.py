@@ -2,12 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from payments.models import (
-    Currency,
-    FailureReason,
-    Payment,
-    PaymentStatus,
-)
+from payments.models import Currency, FailureReason, Payment, PaymentStatus
 
 MAX_AMOUNT = 1_000_000
 

@@ -1,9 +1,10 @@
 """The payment operations of web requests. None of them calls the provider."""
 
+import logging
 import uuid
 
 from django.conf import settings
-from django.db import transaction
+from django.db import OperationalError, transaction
 from django.utils import timezone
 from rest_framework import status
 from rest_framework.exceptions import NotFound
@@ -15,6 +16,8 @@ from payments.models import Payment, mask_account
 from payments.refs import normalize_ref
 from payments.schedule import FIRST_CHECK_DELAY
 
+logger = logging.getLogger(__name__)
+
 
 class PriceMismatchError(ApiError):
     status_code = status.HTTP_400_BAD_REQUEST
@@ -24,6 +27,14 @@ class PriceMismatchError(ApiError):
 class IdempotencyConflictError(ApiError):
     status_code = status.HTTP_409_CONFLICT
     error_code = ErrorCode.IDEMPOTENCY_CONFLICT
+
+
+class UnconfirmedPaymentError(ApiError):
+    """Does not use the code `unavailable`, which tells the client that no payment was started."""
+
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    error_code = ErrorCode.SERVER_ERROR
+    default_detail = "The payment may have been stored. Retry with the same Idempotency-Key."
 
 
 def is_easypaisa_available() -> bool:
@@ -44,9 +55,8 @@ def get_payment_by_ref(ref: str) -> Payment:
         raise NotFound("No payment has this ref.") from None
 
 
-@transaction.atomic
 def get_or_create_payment(
-    *, account: str, amount: int, idempotency_key: str | None, client_identity: str
+    *, account: str, amount: int, idempotency_key: str, client_identity: str
 ) -> Payment:
     """Commit a new payment together with its job, or return the payment of `idempotency_key`.
 
@@ -54,18 +64,25 @@ def get_or_create_payment(
     a refusal rolls it back. A repeated request skips the checks on new payments, so a client that
     lost the first response gets its ref even after the price or the availability has changed.
     """
-    payment, is_new = Payment.objects.get_or_create(
-        idempotency_key=idempotency_key or str(uuid.uuid4()),
-        defaults={
-            "account": account,
-            "amount": amount,
-            "next_check_at": timezone.now() + FIRST_CHECK_DELAY,
-        },
-    )
-    if is_new:
-        _validate_new_payment(payment, client_identity=client_identity)
-        tasks.initiate_payment.defer(payment_id=payment.pk)
-    elif payment.amount != amount or payment.account not in (account, mask_account(account)):
+    try:
+        with transaction.atomic():
+            payment, is_new = Payment.objects.get_or_create(
+                idempotency_key=idempotency_key or str(uuid.uuid4()),
+                defaults={
+                    "account": account,
+                    "amount": amount,
+                    "next_check_at": timezone.now() + FIRST_CHECK_DELAY,
+                },
+            )
+            if is_new:
+                _validate_new_payment(payment, client_identity=client_identity)
+                tasks.initiate_payment.defer(payment_id=payment.pk)
+    except OperationalError as error:
+        # The connection can fail after COMMIT, or an earlier request can have stored the payment.
+        logger.error("Database operation failed while storing a payment: %s", error)
+        raise UnconfirmedPaymentError from error
+
+    if payment.amount != amount or payment.account not in (account, mask_account(account)):
         raise IdempotencyConflictError("Idempotency-Key was used with another account or amount.")
     return payment
 

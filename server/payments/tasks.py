@@ -55,7 +55,7 @@ async def inquire_payment(payment_id: int) -> None:
 @app.periodic(cron=f"* * * * * */{settings.PAYMENT_RECONCILE_INTERVAL_SECONDS}")
 @app.task(queueing_lock="reconcile_payments")
 def reconcile_payments(timestamp: int) -> None:
-    """Queue the next step of each due payment, including those whose job died with its worker."""
+    """Queue the next step of each due payment, including those whose worker was killed."""
     due_payments = transitions.claim_due_payments()
     if not easypaisa.is_configured():
         return

@@ -44,7 +44,7 @@ def record_refusal(payment_id: int, reason: FailureReason) -> None:
 
 
 def record_inquiry(payment_id: int, inquiry: Inquiry) -> None:
-    """Apply an inquiry. Replies can arrive out of order: REVERSED beats PAID beats a failure."""
+    """Apply an inquiry by precedence (REVERSED, PAID, a failure): replies can be out of order."""
     with _update_payment(payment_id) as payment:
         if payment.is_reversed:
             return
@@ -102,6 +102,8 @@ def _apply_deadlines(payment: Payment) -> None:
 def _apply_paid_inquiry(payment: Payment, inquiry: Inquiry) -> None:
     if inquiry.paid_amount == payment.amount:
         payment.mark_paid()
+        # This can be the last scheduled check of a refusal, and a paid payment can be reversed.
+        payment.next_check_at = compute_next_check_time(payment, now=timezone.now())
     else:
         logger.error(
             "%s is for %s PKR, but %s was paid", payment, payment.amount, inquiry.paid_amount

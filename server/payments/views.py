@@ -4,10 +4,12 @@ from django.views.decorators.cache import never_cache
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
-from core.rate_limits import enforce_rate_limit, get_client_identity
+from core.rate_limits import get_client_identity
 from core.serializers import describe_errors
+from core.throttling import ScopedClientThrottle
 from payments.idempotency_keys import CREATION_KEY_HEADER, LOOKUP_KEY_HEADER
 from payments.models import Currency
 from payments.serializers import (
@@ -40,6 +42,13 @@ class PriceView(APIView):
 
 @method_decorator(never_cache, name="dispatch")
 class PaymentsView(APIView):
+    throttle_classes = (ScopedClientThrottle,)
+    throttle_scope = "payment_status"
+
+    def get_throttles(self) -> list[BaseThrottle]:
+        # A repeated POST must always get its ref, so `get_or_create_payment` limits only new ones.
+        return [] if self.request.method == "POST" else super().get_throttles()
+
     @extend_schema(
         operation_id="findPayment",
         parameters=[LOOKUP_KEY_HEADER.build_parameter()],
@@ -48,7 +57,6 @@ class PaymentsView(APIView):
     def get(self, request: Request) -> Response:
         """Find the payment of a POST whose response was lost, without starting a new one."""
         idempotency_key = LOOKUP_KEY_HEADER.read_key(request)
-        enforce_rate_limit(scope="payment_status", identity=get_client_identity(request))
         return Response(PaymentSerializer(get_payment_by_key(idempotency_key)).data)
 
     @extend_schema(
@@ -73,11 +81,13 @@ class PaymentsView(APIView):
 
 @method_decorator(never_cache, name="dispatch")
 class PaymentStatusView(APIView):
+    throttle_classes = (ScopedClientThrottle,)
+    throttle_scope = "payment_status"
+
     @extend_schema(
         operation_id="getPaymentStatus",
         responses={200: PaymentResultSerializer, **describe_errors(404, 429, 503)},
     )
     def get(self, request: Request, ref: str) -> Response:
         """Return a payment's status. Case, spaces and hyphens in `ref` are ignored."""
-        enforce_rate_limit(scope="payment_status", identity=get_client_identity(request))
         return Response(PaymentResultSerializer(get_payment_by_ref(ref)).data)

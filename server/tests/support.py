@@ -21,6 +21,13 @@ def run_manage_command(*arguments, **environment):
     )
 
 
+def build_failing_query(error):
+    def execute_query(*args):
+        raise error
+
+    return execute_query
+
+
 def run_concurrently(function, *, thread_count):
     """Call `function` at the same moment on `thread_count` database connections."""
     barrier = threading.Barrier(thread_count)

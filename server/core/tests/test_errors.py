@@ -1,16 +1,11 @@
 import pytest
 from django.db import OperationalError, connection
 
+from tests.support import build_failing_query
+
 
 def post_raw_body(client, body, content_type="application/json"):
     return client.generic("POST", "/translate", body, content_type=content_type)
-
-
-def build_failing_query(error):
-    def execute_query(*args):
-        raise error
-
-    return execute_query
 
 
 def test_health_is_ok_when_the_database_answers(client):
@@ -66,6 +61,12 @@ def test_malformed_body_is_an_invalid_request(client, body):
 @pytest.mark.parametrize("charset", ["unknown", "hex", "zlib", "rot13"])
 def test_charset_that_is_not_a_text_encoding_is_an_invalid_request(client, charset):
     response = post_raw_body(client, b"{}", f"application/json; charset={charset}")
+
+    assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
+
+
+def test_unpaired_surrogate_is_an_invalid_request(client):
+    response = post_raw_body(client, rb'{"from": "\ud83d"}')
 
     assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
 

@@ -1,16 +1,20 @@
 import re
 
 import pytest
+from django.db import OperationalError, connection
 from procrastinate.contrib.django.models import ProcrastinateJob
 
+from config.settings.base import RATE_LIMITS
 from payments.models import Payment
 from payments.tests.support import (
+    ACCOUNT,
     PENDING,
     create_payment,
     get_result,
     post_payment,
     run_queued_jobs,
 )
+from tests.support import build_failing_query
 
 UUID_KEY = "8f14e45f-ceea-467f-9a36-dedd4bea2543"
 
@@ -37,17 +41,33 @@ def test_post_returns_a_pending_payment_without_calling_the_provider(fake_easypa
     assert fake_easypaisa.initiation_count == 0
 
 
-def test_each_post_without_a_key_gets_its_own_20_character_ref():
-    refs = {create_payment(), create_payment()}
+def test_each_post_without_a_key_gets_its_own_ref():
+    assert create_payment() != create_payment()
 
-    assert len(refs) == 2
-    assert all(re.fullmatch("[0-9A-Z]{20}", ref) for ref in refs)
+
+def test_ref_has_20_letters_and_digits():
+    assert re.fullmatch("[0-9A-Z]{20}", create_payment())
 
 
 def test_job_arguments_hold_only_the_payment_id():
     create_payment()
 
     assert ProcrastinateJob.objects.get().args == {"payment_id": Payment.objects.get().pk}
+
+
+def test_statement_text_that_postgresql_logs_holds_no_parameter():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT current_query(), %s", [ACCOUNT])
+        statement, _ = cursor.fetchone()
+
+    assert ACCOUNT not in statement
+
+
+def test_database_error_is_not_reported_as_a_refusal():
+    with connection.execute_wrapper(build_failing_query(OperationalError())):
+        response = post_payment()
+
+    assert get_error(response) == (503, "server_error")
 
 
 @pytest.mark.parametrize("amount", [1, 299, 301])
@@ -95,7 +115,7 @@ def test_repeated_post_returns_the_same_payment_with_its_current_status():
     [
         ("REMOVE_ADS_PRICE_PKR", 500),
         ("EASYPAISA_ENABLED", False),
-        ("RATE_LIMITS", {"payment_client": ["0/day"], "payment_account": ["0/day"]}),
+        ("RATE_LIMITS", {scope: ["0/day"] for scope in RATE_LIMITS}),
     ],
 )
 def test_repeated_post_succeeds_when_a_new_one_would_be_refused(settings, name, value):
@@ -149,6 +169,7 @@ def test_is_unavailable_when_switched_off(client, settings):
     assert get_error(post_payment()) == (503, "unavailable")
 
 
+@pytest.mark.usefixtures("frozen_time")
 def test_limits_the_prompts_that_many_clients_send_to_one_account(settings):
     settings.RATE_LIMITS = {**settings.RATE_LIMITS, "payment_account": ["2/day"]}
 
@@ -157,6 +178,7 @@ def test_limits_the_prompts_that_many_clients_send_to_one_account(settings):
     assert [response.status_code for response in responses] == [200, 200, 429]
 
 
+@pytest.mark.usefixtures("frozen_time")
 def test_limits_the_prompts_that_one_client_sends_to_many_accounts(settings):
     settings.RATE_LIMITS = {**settings.RATE_LIMITS, "payment_client": ["2/day"]}
 
@@ -165,12 +187,20 @@ def test_limits_the_prompts_that_one_client_sends_to_many_accounts(settings):
     assert [response.status_code for response in responses] == [200, 200, 429]
 
 
-def test_limits_status_requests_and_says_when_to_retry(client, settings):
+@pytest.mark.parametrize("path", ["/pay/easypaisa", "/pay/easypaisa/UNKNOWN"])
+def test_limits_status_requests(client, settings, path):
+    settings.RATE_LIMITS = {"payment_status": ["0/minute"]}
+
+    response = client.get(path, headers={"Idempotency-Key": UUID_KEY})
+
+    assert get_error(response) == (429, "rate_limited")
+
+
+def test_rate_limited_response_says_when_to_retry(client, settings):
     settings.RATE_LIMITS = {"payment_status": ["0/minute"]}
 
     response = client.get("/pay/easypaisa/UNKNOWN")
 
-    assert get_error(response) == (429, "rate_limited")
     assert 0 < int(response.headers["Retry-After"]) <= 60
 
 

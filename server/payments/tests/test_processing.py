@@ -178,10 +178,17 @@ def test_initiation_timeout_leaves_the_payment_pending(fake_easypaisa, settings)
     assert get_result(process_payment()) == PENDING
 
 
-def test_rejected_credentials_fail_the_payment_and_are_logged(settings, caplog):
+def test_rejected_credentials_fail_the_payment(settings):
     settings.EASYPAISA_MERCHANT = {**settings.EASYPAISA_MERCHANT, "password": "wrong"}
 
     assert get_result(process_payment()) == build_failure("unavailable")
+
+
+def test_logs_rejected_credentials(settings, caplog):
+    settings.EASYPAISA_MERCHANT = {**settings.EASYPAISA_MERCHANT, "password": "wrong"}
+
+    process_payment()
+
     assert "0010 (invalid credentials)" in caplog.text
 
 
@@ -238,6 +245,20 @@ def test_paid_payment_stays_paid(fake_easypaisa, reconcile_after, status):
 def test_reversal_fails_a_paid_payment(fake_easypaisa, reconcile_after):
     ref = process_payment()
     reconcile_after(days=30)
+
+    fake_easypaisa.set_outcome("reversed")
+    reconcile_after(days=1)
+
+    assert get_result(ref) == build_failure("reversed")
+
+
+def test_reversal_fails_a_refusal_that_became_paid_on_its_last_check(
+    fake_easypaisa, reconcile_after
+):
+    fake_easypaisa.set_outcome("failed")
+    ref = process_payment()
+    fake_easypaisa.orders[ref].status = "PAID"
+    reconcile_after(days=2)
 
     fake_easypaisa.set_outcome("reversed")
     reconcile_after(days=1)

@@ -38,6 +38,7 @@ def test_names_the_invalid_field(field, value):
     assert list(response.json()["details"]) == [field]
 
 
+@pytest.mark.usefixtures("frozen_time")
 def test_limits_the_requests_of_one_client(settings):
     settings.RATE_LIMITS = {"translation": ["2/day"]}
 
