@@ -25,11 +25,12 @@ UTC_OFFSET_HOURS = {
 }
 UTC_OFFSET_SECONDS = {name: int(hours * 60 * 60) for name, hours in UTC_OFFSET_HOURS.items()}
 
-REDUNDANT_ZONE_NAME = re.compile(
+REDUNDANT_TEXT = re.compile(
     r"""
     (GMT|UTC)\s*(?=[+-]\d)           # dateutil reverses the sign of "GMT+5", as POSIX does.
     | (?<=\s[+-]\d{4})\s+[A-Z]{3,4}  # It rejects "+0500 PKT".
     | \([^()]*\)                     # It rejects "(Pakistan Standard Time)".
+    | ^(Tues|Thurs?)\b               # It rejects these weekday spellings.
     """,
     re.VERBOSE,
 )
@@ -43,7 +44,7 @@ def parse_date(text: str) -> datetime | None:
     is_year_first = re.match(r"\D*\d{4}", text) is not None
     try:
         date: datetime = parser.parse(
-            REDUNDANT_ZONE_NAME.sub("", text),
+            REDUNDANT_TEXT.sub("", text),
             default=DEFAULT_DATE,
             dayfirst=not is_year_first,
             tzinfos=UTC_OFFSET_SECONDS,

@@ -13,6 +13,8 @@ from news.models import MAX_TITLE_LENGTH
 
 NON_TEXT_ELEMENTS = re.compile(r"<br\s*/?>|<(script|style)\b[^<]*</\1>", re.IGNORECASE)
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\ufeff]")
+# CDATA keeps the escaping that a publisher's software applied, once or twice.
+ESCAPED_AMPERSAND = re.compile(r"&(amp;|#0*38;)+")
 
 
 class FeedError(Exception):
@@ -53,7 +55,7 @@ def parse_feed(document: bytes, *, base_url: str) -> list[Story]:
 
 def _parse_entry(entry: feedparser.FeedParserDict) -> Story | None:
     title = _convert_to_plain_text(entry.get("title", ""))
-    link = normalize_link(entry.get("link", ""))
+    link = normalize_link(ESCAPED_AMPERSAND.sub("&", entry.get("link", "")))
     if not title or "\N{REPLACEMENT CHARACTER}" in title or link is None:
         return None
     if len(title) > MAX_TITLE_LENGTH:
@@ -62,5 +64,6 @@ def _parse_entry(entry: feedparser.FeedParserDict) -> Story | None:
 
 
 def _convert_to_plain_text(markup: str) -> str:
-    text = html.unescape(strip_tags(NON_TEXT_ELEMENTS.sub(" ", markup)))
+    escaped_text = strip_tags(NON_TEXT_ELEMENTS.sub(" ", markup))
+    text = html.unescape(ESCAPED_AMPERSAND.sub("&", escaped_text))
     return " ".join(CONTROL_CHARACTERS.sub(" ", text).split())

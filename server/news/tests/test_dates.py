@@ -37,3 +37,7 @@ def test_reads_the_same_instant_from_each_spelling(text):
 )
 def test_treats_an_unusable_date_as_missing(text):
     assert parse_date(text) is None
+
+
+def test_reads_a_date_with_a_four_letter_weekday():
+    assert parse_date("Tues, 07 Jan 2025 08:00:00 GMT") == PUBLISHED_AT.replace(day=7)

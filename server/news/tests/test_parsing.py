@@ -48,6 +48,7 @@ def test_reads_the_same_story_from_each_variant(variant):
         ("<![CDATA[اہم<script>alert(1)</script> خبر]]>", "اہم خبر"),
         ("<![CDATA[&#8217;اہم&#8216;&nbsp;خبر]]>", "’اہم‘ خبر"),
         ("&amp;quot;اہم&amp;quot; خبر", '"اہم" خبر'),
+        ("<![CDATA[&amp;quot;اہم&amp;quot; خبر]]>", '"اہم" خبر'),
         ("سوال &amp; جواب", "سوال & جواب"),
         ("سوال & جواب", "سوال & جواب"),
         ("درجہ حرارت &lt; 5", "درجہ حرارت < 5"),
@@ -97,3 +98,10 @@ def test_rejects_another_encoding_instead_of_corrupting_the_titles(encoding):
 
     with pytest.raises(FeedError, match="UTF-8"):
         parse_feed(document, base_url=FEED_URL)
+
+
+@pytest.mark.parametrize("ampersand", ["&", "&amp;", "&#038;"])
+def test_keeps_every_query_parameter_of_a_cdata_link(ampersand):
+    [story] = parse_items(build_item(link=f"<![CDATA[{LINK}?type=news{ampersand}p=5]]>"))
+
+    assert story.link == f"{LINK}?type=news&p=5"
