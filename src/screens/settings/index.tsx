@@ -24,6 +24,7 @@ export function SettingsScreen(): ReactElement {
     handleClearCancel,
     handleClearConfirm,
     handleOpenLearnedWords,
+    handleOpenRemoveAds,
     handleOpenAbout,
   } = useSettingsViewModel();
 
@@ -104,6 +105,11 @@ export function SettingsScreen(): ReactElement {
           />
         </SettingSection>
         <SettingSection>
+          <LinkRow
+            title={settings.adsRemoved ? 'Your receipt' : 'Remove ads'}
+            icon="sparkles-outline"
+            onPress={handleOpenRemoveAds}
+          />
           <LinkRow title="About" icon="information-circle-outline" onPress={handleOpenAbout} />
         </SettingSection>
       </ScreenScrollView>

@@ -22,6 +22,7 @@ type SettingsViewModel = {
   handleClearCancel: () => void;
   handleClearConfirm: () => void;
   handleOpenLearnedWords: () => void;
+  handleOpenRemoveAds: () => void;
   handleOpenAbout: () => void;
 };
 
@@ -62,6 +63,7 @@ export function useSettingsViewModel(): SettingsViewModel {
     handleClearCancel: () => setIsClearSheetOpen(false),
     handleClearConfirm,
     handleOpenLearnedWords: () => router.navigate('/learned-words'),
+    handleOpenRemoveAds: () => router.navigate('/remove-ads'),
     handleOpenAbout: () => router.navigate('/about'),
   };
 }
