@@ -163,7 +163,7 @@ test('resizes and rotates a layer with two fingers', async ({ page }) => {
   const session = await page.context().newCDPSession(page);
 
   for (let step = 0; step <= 20; step += 1) {
-    const [radius, angle] = [40 + step * 3, (step * Math.PI) / 80];
+    const [radius, angle] = [40 + step * 6, (step * Math.PI) / 80];
     const touchPoints = [1, -1].map((sign, id) => ({
       id,
       x: center.x + sign * radius * Math.cos(angle),

@@ -26,6 +26,12 @@ export function estimateBlockSizeEm(lines: Line[], font: UrduFont): Size {
   };
 }
 
+/** Includes the padding. The height is exact. */
+export function estimateLayerSizeEm(lines: Line[], font: UrduFont): Size {
+  const { width, height } = estimateBlockSizeEm(lines, font);
+  return { width: width + 2 * LAYER_PADDING_EM, height: height + 2 * LAYER_PADDING_EM };
+}
+
 /** Returns the largest font size at which `lines` fit the image with a margin. */
 export function getFittedSize(lines: Line[], font: UrduFont, image: Size): number {
   const { width, height } = estimateBlockSizeEm(lines, font);
@@ -48,9 +54,7 @@ export function chooseWrapWidthEm(text: string, font: UrduFont, image: Size): nu
 }
 
 export function getSizeRange({ text, font, wrapWidthEm }: TextLayer, image: Size): Range {
-  const block = estimateBlockSizeEm(wrapText(text, wrapWidthEm), font);
-  const widthEm = block.width + 2 * LAYER_PADDING_EM;
-  const heightEm = block.height + 2 * LAYER_PADDING_EM;
+  const { width: widthEm, height: heightEm } = estimateLayerSizeEm(wrapText(text, wrapWidthEm), font);
   const max = Math.min(
     (Math.max(image.width, image.height) * MAX_LAYER_EDGE_RATIO) / Math.max(widthEm, heightEm),
     Math.sqrt(MAX_LAYER_PIXEL_COUNT / (widthEm * heightEm)),

@@ -1,8 +1,8 @@
-import { captureRef } from 'react-native-view-shot';
 import type { ImageExporter } from '@/services/photos/types';
 import { defineDevSwitch } from '../../menu/dev-switch';
 import { setSystemDialog } from '../system-dialog';
 import { addToGallery } from './fake-gallery';
+import { captureView } from './fake-view-capture';
 
 const savePermissionSwitch = defineDevSwitch({
   id: 'photoSavePermission',
@@ -21,7 +21,7 @@ function throwIfExportFails(): void {
 }
 
 export const fakeImageExporter: ImageExporter = {
-  captureView: (view, pixelSize) => captureRef(view, { format: 'png', result: 'data-uri', ...pixelSize }),
+  captureView,
   // A data URI leaves no file.
   deleteCaptures: () => {},
   requestSavePermission: async () => savePermissionSwitch.getValue() === 'granted',

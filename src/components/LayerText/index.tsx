@@ -2,42 +2,37 @@ import type { ComponentPropsWithRef, ReactElement } from 'react';
 import { PixelRatio, View, type TextStyle } from 'react-native';
 import type { Point } from '@/photo-text/geometry';
 import type { TextLayer } from '@/photo-text/project';
-import { LAYER_PADDING_EM } from '@/photo-text/text-fitting';
-import { getStrokeOffsets, getStrokeRadius } from '@/photo-text/text-rendering';
-import { wrapText } from '@/photo-text/text-wrapping';
+import { estimateLayerSizeEm, LAYER_PADDING_EM } from '@/photo-text/text-fitting';
+import { getStrokeFontSize, getStrokeOffsets } from '@/photo-text/text-rendering';
+import { wrapText, type Line } from '@/photo-text/text-wrapping';
 import { URDU_FONTS } from '@/styles/urdu-fonts';
 import { UrduText } from '../UrduText';
 
 type LayerTextProps = ComponentPropsWithRef<typeof View> & { layer: TextLayer; fontSize: number };
-type TextCopy = { color: string; offset: Point; hasShadow: boolean };
+type PaintProps = { layer: TextLayer; lines: Line[]; fontSize: number; color: string };
 
-const NO_OFFSET = { x: 0, y: 0 };
+const FILL_OFFSETS = [{ x: 0, y: 0 }];
 const SHADOW = { color: 'rgba(0, 0, 0, 0.6)', offsetEm: 0.04, radiusEm: 0.09 };
 
-/** Returns the copies of the text from back to front. */
-function getTextCopies({ color, strokeColor, shadow }: TextLayer, strokeRadius: number): TextCopy[] {
-  if (strokeColor === null) return [{ color, offset: NO_OFFSET, hasShadow: shadow }];
-  const offsets = getStrokeOffsets(strokeRadius, PixelRatio.get());
-  return [
-    // The shadow falls from the bottom of the stroke, which would otherwise cover it.
-    { color: strokeColor, offset: { x: 0, y: strokeRadius }, hasShadow: shadow },
-    ...offsets.map((offset) => ({ color: strokeColor, offset, hasShadow: false })),
-    { color, offset: NO_OFFSET, hasShadow: false },
-  ];
-}
-
-/** Draws a layer's shadow, stroke and fill, unrotated, in a box that contains all of their ink. */
-export function LayerText({ layer, fontSize, ...viewProps }: LayerTextProps): ReactElement {
-  const lines = wrapText(layer.text, layer.wrapWidthEm).map((line) => line.text.trimEnd());
-  const lineHeight = fontSize * URDU_FONTS[layer.font].lineHeightEm;
-  const padding = fontSize * LAYER_PADDING_EM;
-  const height = lines.length * lineHeight + 2 * padding;
+/** Draws the text once at each offset. Only the first copy casts the shadow. */
+function TextCopies({
+  layer,
+  lines,
+  fontSize,
+  color,
+  offsets,
+  hasShadow,
+}: PaintProps & { offsets: Point[]; hasShadow: boolean }): ReactElement {
+  const text = lines.map((line) => line.text.trimEnd()).join('\n');
+  const height = estimateLayerSizeEm(lines, layer.font).height * fontSize;
   const textStyle: TextStyle = {
     height,
-    lineHeight,
+    lineHeight: fontSize * URDU_FONTS[layer.font].lineHeightEm,
     textAlign: layer.alignment,
-    paddingTop: padding,
-    paddingHorizontal: padding,
+    // Android otherwise clips overhanging ink at the inner edge of the padding.
+    overflow: 'visible',
+    paddingTop: fontSize * LAYER_PADDING_EM,
+    paddingHorizontal: fontSize * LAYER_PADDING_EM,
     marginTop: 0,
     marginHorizontal: 0,
     // Stacks the copies. Unlike absolute positioning, this measures each one the same way.
@@ -49,32 +44,58 @@ export function LayerText({ layer, fontSize, ...viewProps }: LayerTextProps): Re
     textShadowRadius: fontSize * SHADOW.radiusEm,
   };
 
+  return (
+    <View aria-hidden style={{ height }}>
+      {offsets.map(({ x, y }, index) => (
+        <UrduText
+          key={index}
+          font={layer.font}
+          fontSize={fontSize}
+          color={color}
+          allowFontScaling={false}
+          style={[
+            textStyle,
+            hasShadow && index === 0 && shadowStyle,
+            { transform: [{ translateX: x }, { translateY: y }] },
+          ]}
+        >
+          {text}
+        </UrduText>
+      ))}
+    </View>
+  );
+}
+
+function Stroke(props: PaintProps): ReactElement {
+  const { layer, lines, fontSize } = props;
+  const sizeEm = estimateLayerSizeEm(lines, layer.font);
+  const height = sizeEm.height * fontSize;
+  const copyFontSize = getStrokeFontSize(fontSize, sizeEm, PixelRatio.get());
+  const offsets = getStrokeOffsets((copyFontSize * layer.strokeWidth) / 100, PixelRatio.get());
+  const transform = [{ scale: fontSize / copyFontSize }];
+
+  return (
+    <View className="items-center justify-center" style={{ height, marginBottom: -height, transform }}>
+      <TextCopies {...props} fontSize={copyFontSize} offsets={offsets} hasShadow={layer.shadow} />
+    </View>
+  );
+}
+
+/** Draws a layer's shadow, stroke and fill, unrotated, in a box that contains all of their ink. */
+export function LayerText({ layer, fontSize, ...viewProps }: LayerTextProps): ReactElement {
+  const { color, strokeColor, shadow, opacity } = layer;
+  const sharedProps = { layer, fontSize, lines: wrapText(layer.text, layer.wrapWidthEm) };
+
   // Without offscreen compositing, Android applies the opacity to each copy and their overlaps darken.
   return (
-    <View
-      collapsable={false}
-      needsOffscreenAlphaCompositing
-      style={{ opacity: layer.opacity }}
-      {...viewProps}
-    >
-      <View aria-hidden style={{ height }}>
-        {getTextCopies(layer, getStrokeRadius(layer, fontSize)).map(({ color, offset, hasShadow }, index) => (
-          <UrduText
-            key={index}
-            font={layer.font}
-            fontSize={fontSize}
-            color={color}
-            allowFontScaling={false}
-            style={[
-              textStyle,
-              hasShadow && shadowStyle,
-              { transform: [{ translateX: offset.x }, { translateY: offset.y }] },
-            ]}
-          >
-            {lines.join('\n')}
-          </UrduText>
-        ))}
-      </View>
+    <View collapsable={false} needsOffscreenAlphaCompositing style={{ opacity }} {...viewProps}>
+      {strokeColor !== null && <Stroke {...sharedProps} color={strokeColor} />}
+      <TextCopies
+        {...sharedProps}
+        color={color}
+        offsets={FILL_OFFSETS}
+        hasShadow={shadow && strokeColor === null}
+      />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { fitViewport, type Size, type Viewport } from '@/photo-text/geometry';
+import { fitViewport, type Range, type Size, type Viewport } from '@/photo-text/geometry';
 import type { LayerFrame, Scene } from '@/photo-text/hit-testing';
 import type { TextLayer } from '@/photo-text/project';
 import { getSizeRange } from '@/photo-text/text-fitting';
@@ -28,9 +28,14 @@ type AnimatedScene = {
 
 const UNMEASURED_SIZE = { width: 0, height: 0 };
 
+/** Layers are immutable, and computing a range wraps the text, which is too slow for 20 layers per change. */
+const sizeRangesByLayer = new WeakMap<TextLayer, Range>();
+
 function createFrame(layer: TextLayer, sizeEm: Size, image: Size): LayerFrame {
   const { id, x, y, sizePt, rotationDeg } = layer;
-  return { id, x, y, sizePt, rotationDeg, sizeEm, sizeRange: getSizeRange(layer, image) };
+  const sizeRange = sizeRangesByLayer.get(layer) ?? getSizeRange(layer, image);
+  sizeRangesByLayer.set(layer, sizeRange);
+  return { id, x, y, sizePt, rotationDeg, sizeEm, sizeRange };
 }
 
 /** Mirrors the editor's state on the UI thread, with the image fitted above `coveredHeight`. */

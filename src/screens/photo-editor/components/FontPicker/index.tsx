@@ -7,14 +7,14 @@ import type { UrduFont } from '@/styles/urdu-fonts';
 type FontPickerProps = { value: UrduFont; onChange: (font: UrduFont) => void };
 
 const FONT_OPTIONS = [
-  { font: 'nastaliq', name: 'Nastaliq' },
-  { font: 'naskh', name: 'Naskh' },
+  { font: 'nastaliq', name: 'Nastaliq', sampleMarginBottom: 14 },
+  { font: 'naskh', name: 'Naskh', sampleMarginBottom: 0 },
 ] as const;
 
 export function FontPicker({ value, onChange }: FontPickerProps): ReactElement {
   return (
     <View role="radiogroup" aria-label="Font" className="flex-row gap-3">
-      {FONT_OPTIONS.map(({ font, name }) => (
+      {FONT_OPTIONS.map(({ font, name, sampleMarginBottom }) => (
         <Touchable
           key={font}
           role="radio"
@@ -24,7 +24,12 @@ export function FontPicker({ value, onChange }: FontPickerProps): ReactElement {
           onPress={() => onChange(font)}
         >
           <Text className="text-body text-white">{name}</Text>
-          <UrduText font={font} fontSize={20} allowFontScaling={false}>
+          <UrduText
+            font={font}
+            fontSize={20}
+            allowFontScaling={false}
+            style={{ marginBottom: sampleMarginBottom }}
+          >
             اردو
           </UrduText>
         </Touchable>
