@@ -18,6 +18,7 @@ test.each([
   ['a Roman word in capitals', 'SUBAH', 'صبح بخیر'],
   ['Roman words in any order', 'mubarak salgirah', 'سالگرہ بہت مبارک'],
   ['a half-typed Roman word', 'salgi', 'سالگرہ مبارک'],
+  ['a half-typed word that the keyboard has converted', 'سالگی', 'سالگرہ مبارک'],
   ['a half-typed last word', 'eid mu', 'عید مبارک'],
   ['one Roman word for several Urdu ones', 'inshallah', 'ان شاء اللہ'],
   ['a Roman phrase', 'assalam o alaikum', 'السلام علیکم'],

@@ -1,7 +1,7 @@
 import { MAX_TOKEN_LENGTH } from '@/keyboard/engine/limits';
 import { containsUrduLetter } from '@/keyboard/engine/orthography';
 import type { UrduEngine } from '@/keyboard/engine/types';
-import { containsWord, type MessageIndex } from './message-index';
+import { containsWord, findPostings, type MessageIndex } from './message-index';
 import { extractSearchWords } from './search-words';
 
 const CANDIDATE_COUNT = 10;
@@ -37,9 +37,15 @@ export function createQueryTerms(
 }
 
 function findSpellings(typedWord: string, engine: UrduEngine, index: MessageIndex): string[] {
-  if (containsUrduLetter(typedWord)) return splitCompound(typedWord, index);
-  if (!ROMAN_TOKEN.test(typedWord)) return [];
+  if (ROMAN_TOKEN.test(typedWord)) return findRomanSpellings(typedWord, engine, index);
+  if (!containsUrduLetter(typedWord)) return [];
 
+  // Takhti converts a word while it is being typed, so a half-typed Roman word can arrive in Urdu.
+  const stems = findPostings(index, typedWord).length === 0 ? [getStem(typedWord)] : [];
+  return [...splitCompound(typedWord, index), ...stems];
+}
+
+function findRomanSpellings(typedWord: string, engine: UrduEngine, index: MessageIndex): string[] {
   const candidates = engine
     .transliterateWord({ typedWord, previousWords: [], limit: CANDIDATE_COUNT })
     .map(({ text }) => normalizeSpelling(text));
@@ -55,10 +61,15 @@ function findSpellings(typedWord: string, engine: UrduEngine, index: MessageInde
       .filter(({ length }) => length >= bestCandidate.length);
   }
   const consonantCount = typedWord.match(ROMAN_CONSONANT)?.length ?? 0;
-  // A short vowel is written only at the end of a word: `salgi` gives سالگی, but `salgirah` gives سالگرہ.
-  const stems = candidates.map((candidate) => candidate.replace(FINAL_URDU_VOWEL, '').trim());
-  const alternatives = [...candidates, ...stems].filter(({ length }) => length >= consonantCount);
+  const alternatives = [...candidates, ...candidates.map(getStem)].filter(
+    ({ length }) => length >= consonantCount,
+  );
   return [bestCandidate, ...splitCompound(bestCandidate, index), ...alternatives];
+}
+
+/** A short vowel is written only at the end of a word: `salgi` gives سالگی, but `salgirah` gives سالگرہ. */
+function getStem(spelling: string): string {
+  return spelling.replace(FINAL_URDU_VOWEL, '').trim();
 }
 
 /** Returns each way to write `word` as two indexed words: مبارکباد gives مبارک باد. */

@@ -1,0 +1,1 @@
+export { QuickMessageDetailScreen as default } from '@/screens/quick-message-detail';

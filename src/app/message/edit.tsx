@@ -1,0 +1,1 @@
+export { QuickMessageEditorScreen as default } from '@/screens/quick-message-editor';

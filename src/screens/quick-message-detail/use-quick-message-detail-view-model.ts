@@ -1,0 +1,55 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, useSyncExternalStore } from 'react';
+import { useToast } from '@/contexts/toast-context';
+import { useStore } from '@/hooks/use-store';
+import { useTextSharing } from '@/hooks/use-text-sharing';
+import { QUICK_MESSAGE_STORE, type QuickMessage } from '@/persistence/quick-message-store';
+import { getMessageFont } from '@/utils/message-font';
+
+type QuickMessageDetailViewModel = {
+  message: QuickMessage | undefined;
+  handleCopy: (text: string) => void;
+  handleShare: (text: string) => void;
+  handlePutOnPhoto: (text: string) => void;
+  handleEdit: () => void;
+  handleEditAsCopy: () => void;
+  handleDelete: () => void;
+  handleOpenList: () => void;
+};
+
+function openList(): void {
+  router.dismissTo('/messages');
+}
+
+export function useQuickMessageDetailViewModel(): QuickMessageDetailViewModel {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const store = useStore(QUICK_MESSAGE_STORE);
+  const showToast = useToast();
+  const { copyText, shareText } = useTextSharing();
+  const storedMessage = useSyncExternalStore(store.subscribe, () => store.getMessage(id));
+  // Stays on screen during the closing transition.
+  const [deletedMessage, setDeletedMessage] = useState<QuickMessage>();
+
+  function handleDelete(): void {
+    const message = store.deleteMessage(id);
+    if (!message) return;
+    setDeletedMessage(message);
+    showToast({
+      message: 'Message deleted',
+      action: { title: 'Undo', onPress: () => store.restoreMessage(message) },
+    });
+    openList();
+  }
+
+  return {
+    message: storedMessage ?? deletedMessage,
+    handleCopy: copyText,
+    handleShare: shareText,
+    handlePutOnPhoto: (text) =>
+      router.navigate({ pathname: '/photo-text', params: { text, font: getMessageFont(text) } }),
+    handleEdit: () => router.navigate({ pathname: '/message/edit', params: { messageId: id } }),
+    handleEditAsCopy: () => router.navigate({ pathname: '/message/edit', params: { sourceId: id } }),
+    handleDelete,
+    handleOpenList: openList,
+  };
+}
