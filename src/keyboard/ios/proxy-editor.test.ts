@@ -107,3 +107,26 @@ test('moves the cursor forward across a whole emoji', async () => {
 
   expect(field.getSelection()).toEqual({ start: 4, end: 4 });
 });
+
+test.each([
+  ['a deletion', (editor) => editor.deleteBackward()],
+  ['a backward cursor step', (editor) => editor.moveCursor(-1)],
+  ['a forward cursor step', (editor) => editor.moveCursor(1)],
+])('%s in an empty field does not wait for the timeout', async (_name, performEdit) => {
+  const { editor } = await createEditor();
+  const startTimeMs = jest.now();
+
+  await runWithTimers(performEdit(editor));
+
+  expect(jest.now()).toBe(startTimeMs);
+});
+
+test('moves the cursor back across a paragraph break that the context omits', async () => {
+  const getContextWindow = (context) => context.split('\n').at(-1);
+  const { editor, field } = await createEditor({ text: 'a\nb', getContextWindow });
+  field.setSelection({ start: 2, end: 2 });
+
+  await editor.moveCursor(-1);
+
+  expect(field.getSelection()).toEqual({ start: 1, end: 1 });
+});

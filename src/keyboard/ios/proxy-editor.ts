@@ -3,7 +3,7 @@ import { removeLastCharacter, splitCharacters } from '../controller/typing/chara
 import type { ScheduleTimer } from '../controller/types';
 import { getCodeUnitOffset } from '../cursor-offset';
 import { findRemainingText, haveSameEnding } from './context-window';
-import type { ExtensionHost } from './types';
+import type { ExtensionHost, ProxyState } from './types';
 
 const POLL_INTERVAL_MS = 10;
 const CONTEXT_TIMEOUT_MS = 200;
@@ -75,14 +75,19 @@ export class ProxyEditor implements TextEditor {
   }
 
   async deleteBackward(): Promise<void> {
-    await this.performEdit(() => this.host.deleteBackward());
+    const state = this.readStateIfReadable();
+    const isAtContextStart = state?.textBeforeCursor === '' && !state.hasSelection;
+    await this.performEdit(() => this.host.deleteBackward(), { expectsChange: !isAtContextStart });
   }
 
   async moveCursor(offset: number): Promise<void> {
-    const state = this.knownText === null ? undefined : this.host.readEditorState();
+    const state = this.readStateIfReadable();
+    const offsetInContext = state ? getCodeUnitOffset(state, offset) : 0;
     // The context ends at a paragraph break, which the cursor must still be able to cross.
-    const codeUnitOffset = (state && getCodeUnitOffset(state, offset)) || offset;
-    await this.performEdit(() => this.host.moveCursor(codeUnitOffset));
+    const codeUnitOffset = offsetInContext || offset;
+    await this.performEdit(() => this.host.moveCursor(codeUnitOffset), {
+      expectsChange: offsetInContext !== 0,
+    });
   }
 
   /** A single-line field turns the newline into its return action. */
@@ -116,18 +121,25 @@ export class ProxyEditor implements TextEditor {
     return isConfirmed ? findRemainingText(text, this.readContext()) : removeLastCharacter(text);
   }
 
-  /** Does nothing unless the field is focused. Resolves to true if the proxy reports a change before the timeout. */
-  private async performEdit(edit: () => void): Promise<boolean> {
+  /**
+   * Does nothing unless the field is focused. Resolves to true if the proxy reports a change before the timeout.
+   * An edit past either end of the text changes nothing, so `expectsChange: false` skips the wait.
+   */
+  private async performEdit(edit: () => void, { expectsChange = true } = {}): Promise<boolean> {
     if (!this.isFocused()) return false;
     const previousState = this.knownText === null ? null : this.serializeState();
     edit();
-    if (previousState === null) return false;
+    if (previousState === null || !expectsChange) return false;
     for (let elapsedMs = 0; this.serializeState() === previousState; elapsedMs += POLL_INTERVAL_MS) {
       if (elapsedMs >= CONTEXT_TIMEOUT_MS) return false;
       await new Promise<void>((resolve) => this.scheduleTimer(resolve, POLL_INTERVAL_MS));
       if (!this.isFocused()) return false;
     }
     return true;
+  }
+
+  private readStateIfReadable(): ProxyState | undefined {
+    return this.knownText === null || !this.isFocused() ? undefined : this.host.readEditorState();
   }
 
   private readContext(): string {
