@@ -8,6 +8,7 @@ test.each([
   ['the e-mail content type', { textContentType: 'emailAddress' }, 'email'],
   ['the number pad', { keyboardType: 4 }, 'number'],
   ['the decimal pad', { keyboardType: 8 }, 'number'],
+  ['the numbers and punctuation keyboard', { keyboardType: 2 }, 'raw'],
   ['secure entry', { isSecureTextEntry: true }, 'password'],
   ['a revealed password', { isSecureTextEntry: false, textContentType: 'password' }, 'password'],
   ['a numeric one-time code', { keyboardType: 4, textContentType: 'oneTimeCode' }, 'numericPassword'],

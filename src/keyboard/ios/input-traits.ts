@@ -3,6 +3,7 @@ import type { InputTraits } from './types';
 
 /** Keyed by `UIKeyboardType`. */
 const FIELD_TYPE_BY_KEYBOARD_TYPE: Partial<Record<number, FieldType>> = {
+  2: 'raw', // numbersAndPunctuation, a number field that also accepts letters
   3: 'url', // URL
   4: 'number', // numberPad
   5: 'number', // phonePad
