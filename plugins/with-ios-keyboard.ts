@@ -1,7 +1,8 @@
-import { copyFileSync, readdirSync, rmSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
+import type { TextFileReference } from '../src/keyboard/ios/language-file-reader';
 
 const ENTRY_PATH = 'src/keyboard/ios/extension-entry.ts';
 const LANGUAGE_DIRECTORY = 'assets/language';
@@ -10,6 +11,7 @@ const FONT_PATHS = [
   'node_modules/@expo-google-fonts/noto-nastaliq-urdu/400Regular/NotoNastaliqUrdu_400Regular.ttf',
   'node_modules/@expo-google-fonts/noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf',
 ];
+const MAX_INLINE_STRING_LENGTH = 10_000;
 
 /** Replaces `outputDirectory` with the extension's JavaScript bundle, language data and fonts. */
 export async function buildExtensionAssets(projectRoot: string, outputDirectory: string): Promise<void> {
@@ -23,12 +25,32 @@ export async function buildExtensionAssets(projectRoot: string, outputDirectory:
     format: 'iife',
     target: 'ios16.4',
   });
-  const languagePaths = readdirSync(path.join(projectRoot, LANGUAGE_DIRECTORY))
-    .filter((fileName) => fileName.endsWith('.json'))
-    .map((fileName) => path.join(LANGUAGE_DIRECTORY, fileName));
-  for (const sourcePath of [...languagePaths, ...FONT_PATHS]) {
-    copyFileSync(path.join(projectRoot, sourcePath), path.join(outputDirectory, path.basename(sourcePath)));
+  const languageDirectory = path.join(projectRoot, LANGUAGE_DIRECTORY);
+  for (const fileName of readdirSync(languageDirectory).filter((name) => name.endsWith('.json'))) {
+    splitLanguageFile(path.join(languageDirectory, fileName), outputDirectory);
   }
+  for (const fontPath of FONT_PATHS) {
+    copyFileSync(path.join(projectRoot, fontPath), path.join(outputDirectory, path.basename(fontPath)));
+  }
+}
+
+/**
+ * Copies a language file, and moves each of its long strings to a text file. Read whole, the file would
+ * be held several times over as UTF-16 while it is bridged and parsed, near the extension's memory limit.
+ */
+function splitLanguageFile(sourcePath: string, outputDirectory: string): void {
+  const { name, base } = path.parse(sourcePath);
+  let textFileCount = 0;
+
+  function extractLongString(_key: string, value: unknown): unknown {
+    if (typeof value !== 'string' || value.length <= MAX_INLINE_STRING_LENGTH) return value;
+    const reference: TextFileReference = { textFileName: `${name}-${textFileCount++}.txt` };
+    writeFileSync(path.join(outputDirectory, reference.textFileName), value);
+    return reference;
+  }
+
+  const data: unknown = JSON.parse(readFileSync(sourcePath, 'utf8'));
+  writeFileSync(path.join(outputDirectory, base), JSON.stringify(data, extractLongString));
 }
 
 /** Must precede @bacons/apple-targets, which gives the extension this team id and App Group. */

@@ -1,13 +1,28 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createContext, runInContext } from 'node:vm';
+import { createLanguageFileReader } from '@/keyboard/ios/language-file-reader';
 import { SHARED_STATE_FILE_NAME } from '@/keyboard/ios/shared-state';
 import { buildExtensionAssets } from '../../plugins/with-ios-keyboard';
 import { FakeExtensionHost, VIEWPORT } from './support/fake-extension-host';
-import { PROJECT_ROOT } from './support/source-files';
+import { PROJECT_ROOT, readSource } from './support/source-files';
 import { findDecodingErrors } from './support/swift-decoding';
 import { createIosKeyboard } from './support/system-keyboards';
+
+/** Reading a file briefly takes several times its size, and iOS ends a keyboard at about 50 MB. */
+const MAX_RESOURCE_BYTES = 2_000_000;
+
+/** Deletes built-ins that Node has and iOS 16.4 lacks. esbuild lowers only syntax. */
+const DELETE_NEWER_BUILT_INS = `{
+  const iteratorPrototype = Object.getPrototypeOf(Object.getPrototypeOf([].keys()));
+  for (const name of Object.getOwnPropertyNames(iteratorPrototype)) delete iteratorPrototype[name];
+  for (const name of ['union', 'intersection', 'difference', 'isSubsetOf']) delete Set.prototype[name];
+  delete globalThis.Iterator;
+  delete Map.groupBy;
+  delete Object.groupBy;
+  delete Promise.withResolvers;
+}`;
 
 const bundleDirectory = mkdtempSync(path.join(tmpdir(), 'takhti-extension-'));
 
@@ -17,6 +32,7 @@ afterAll(() => rmSync(bundleDirectory, { recursive: true }));
 /** Like a bare JSContext, the context has no timers, `fetch`, `crypto` or `TextDecoder`. */
 function evaluateBundle(keyboardHost) {
   const context = createContext({ keyboardHost });
+  runInContext(DELETE_NEWER_BUILT_INS, context);
   runInContext(readFileSync(path.join(bundleDirectory, 'keyboard.jsbundle'), 'utf8'), context);
   return context.handleKeyboardEvent;
 }
@@ -79,6 +95,31 @@ test('a new process ranks first the candidate that the user picked', async () =>
   await keyboard.typeKeys('kya ');
 
   expect(field.getText()).toBe(firstProcess.field.getText());
+});
+
+test('a running process ranks first the candidate that the user picked in another process', async () => {
+  const { host, keyboard } = await launchExtension();
+  await keyboard.hideKeyboard();
+  const otherProcess = await launchExtension({ files: host.files });
+  await otherProcess.keyboard.typeKeys('kya');
+  await otherProcess.keyboard.tapNode('candidate-2');
+
+  const field = await keyboard.focusField();
+  await keyboard.typeKeys('kya ');
+
+  expect(field.getText()).toBe(otherProcess.field.getText());
+});
+
+test('a process does not read the language data again after its own learning', async () => {
+  const { host, keyboard } = await launchExtension();
+  await keyboard.typeKeys('salam kya');
+  await keyboard.tapNode('candidate-2');
+  await keyboard.hideKeyboard();
+  const readTextFile = jest.spyOn(host, 'readTextFile');
+
+  await keyboard.focusField();
+
+  expect(readTextFile).not.toHaveBeenCalledWith('bundle', 'urdu.json');
 });
 
 test('a revealed password is typed as it is, without being read or stored', async () => {
@@ -211,4 +252,27 @@ test('reports a failure if the language data cannot be read', async () => {
   await createIosKeyboard(host, evaluateBundle).focusField();
 
   expect(host.reportFailure).toHaveBeenCalled();
+});
+
+test('reports a failure if a text file of the language data cannot be read', async () => {
+  const host = new FakeExtensionHost({ bundleDirectory });
+  host.inaccessibleFileNames.add('urdu-1.txt');
+
+  await createIosKeyboard(host, evaluateBundle).focusField();
+
+  expect(host.reportFailure).toHaveBeenCalled();
+});
+
+test.each(['urdu', 'english', 'emoji'])('the split %s data equals its source', (name) => {
+  const readLanguageFile = createLanguageFileReader(new FakeExtensionHost({ bundleDirectory }));
+
+  expect(readLanguageFile(name)).toEqual(JSON.parse(readSource(`assets/language/${name}.json`)));
+});
+
+test('no resource is too large to read within the memory limit', () => {
+  const largeFileNames = readdirSync(bundleDirectory).filter(
+    (fileName) => statSync(path.join(bundleDirectory, fileName)).size > MAX_RESOURCE_BYTES,
+  );
+
+  expect(largeFileNames).toEqual([]);
 });

@@ -183,9 +183,13 @@ describe('iOS', () => {
 
   test('the extension has its bundle, its language data and the fonts that it declares', () => {
     const { UIAppFonts } = readPlist('targets/keyboard/Info.plist');
+    const languageFileNames = ['urdu.json', 'english.json', 'emoji.json'];
+    const textFileNames = languageFileNames.flatMap((fileName) =>
+      findCaptures(readText(`targets/keyboard/assets/${fileName}`), /"textFileName":"([^"]+)"/g),
+    );
 
     expect(sortUnique(readdirSync(resolvePath('targets/keyboard/assets')))).toEqual(
-      sortUnique(['keyboard.jsbundle', 'urdu.json', 'english.json', 'emoji.json', ...UIAppFonts]),
+      sortUnique(['keyboard.jsbundle', ...languageFileNames, ...textFileNames, ...UIAppFonts]),
     );
   });
 

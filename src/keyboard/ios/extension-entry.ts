@@ -1,11 +1,7 @@
 // The entry point of the keyboard extension's bundle, which plugins/with-ios-keyboard.ts builds.
-import { KeyboardExtension } from './keyboard-extension';
-import type { ExtensionEvent, ExtensionHost } from './types';
+import { createEventHandler } from './keyboard-extension';
+import type { ExtensionHost } from './types';
 
 declare const keyboardHost: ExtensionHost;
 
-const extension = new KeyboardExtension(keyboardHost);
-
-Object.assign(globalThis, {
-  handleKeyboardEvent: (event: ExtensionEvent) => void extension.handleEvent(event),
-});
+Object.assign(globalThis, { handleKeyboardEvent: createEventHandler(keyboardHost) });

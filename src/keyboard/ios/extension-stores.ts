@@ -27,6 +27,10 @@ export class ExtensionStores {
     this.applyResetRequest();
   }
 
+  hasStaleJournal(): boolean {
+    return this.journals.some((journal) => journal.isStale());
+  }
+
   compactJournals(): void {
     for (const journal of this.journals) journal.compactFile();
   }

@@ -99,3 +99,32 @@ test('clearAll empties the file', () => {
 
   expect(readFile()).toBe('');
 });
+
+test('compaction keeps an entry that another process has appended', () => {
+  const storage = openStorage();
+  openStorage().set('salam', 'سلام');
+  makeCompactionDue(storage);
+
+  storage.compactFile();
+
+  expect(openStorage().getString('salam')).toBe('سلام');
+});
+
+test('compaction does not restore entries that another process has cleared', () => {
+  const storage = openStorage();
+  makeCompactionDue(storage);
+  openStorage().clearAll();
+
+  storage.compactFile();
+
+  expect(readFile()).toBe('');
+});
+
+test('a storage whose read failed is stale', () => {
+  host.inaccessibleFileNames.add(FILE_NAME);
+  const storage = openStorage();
+
+  host.inaccessibleFileNames.clear();
+
+  expect(storage.isStale()).toBe(true);
+});

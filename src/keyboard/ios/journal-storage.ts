@@ -16,8 +16,8 @@ export class JournalStorage implements KeyValueStorage {
   /** Lines that are not entries, such as an interrupted append. Compaction keeps them. */
   private malformedLines: string[] = [];
   private entryLineCount = 0;
-  /** While true, the file may hold entries that are not in memory, so it must not be rewritten. */
-  private isFileUnreadable: boolean;
+  /** The length of the text that this instance has read and written. Null if the read failed. */
+  private expectedFileLength: number | null;
   private hasUnsavedChanges = false;
 
   constructor(
@@ -25,7 +25,7 @@ export class JournalStorage implements KeyValueStorage {
     private readonly fileName: string,
   ) {
     const journal = host.readTextFile('privateContainer', fileName);
-    this.isFileUnreadable = typeof journal !== 'string';
+    this.expectedFileLength = journal?.length ?? null;
     for (const line of journal?.split('\n').filter(Boolean) ?? []) {
       const entry = parseEntry(line);
       if (entry) this.applyEntry(entry);
@@ -52,7 +52,6 @@ export class JournalStorage implements KeyValueStorage {
   clearAll(): void {
     this.valuesByKey.clear();
     this.malformedLines = [];
-    this.isFileUnreadable = false;
     this.rewriteFile();
   }
 
@@ -61,11 +60,16 @@ export class JournalStorage implements KeyValueStorage {
     return !this.hasUnsavedChanges;
   }
 
+  /** True if the file may hold changes that are not in memory: another process wrote it, or a read failed. */
+  isStale(): boolean {
+    return this.host.readTextFile('privateContainer', this.fileName)?.length !== this.expectedFileLength;
+  }
+
   /** Rewrites the file if it has grown or a write has failed. Call it only while the user is not typing. */
   compactFile(): void {
     const isDue =
       this.hasUnsavedChanges || this.entryLineCount - this.valuesByKey.size > MAX_SUPERSEDED_LINE_COUNT;
-    if (isDue && !this.isFileUnreadable) this.rewriteFile();
+    if (isDue && !this.isStale()) this.rewriteFile();
   }
 
   private applyEntry([key, value]: JournalEntry): void {
@@ -77,14 +81,16 @@ export class JournalStorage implements KeyValueStorage {
   private appendEntry(entry: JournalEntry): void {
     this.applyEntry(entry);
     // The leading newline ends any line that an interrupted append left incomplete.
-    if (!this.host.appendPrivateFile(this.fileName, `\n${JSON.stringify(entry)}`))
-      this.hasUnsavedChanges = true;
+    const line = `\n${JSON.stringify(entry)}`;
+    if (!this.host.appendPrivateFile(this.fileName, line)) this.hasUnsavedChanges = true;
+    else if (this.expectedFileLength !== null) this.expectedFileLength += line.length;
   }
 
   private rewriteFile(): void {
     const entryLines = [...this.valuesByKey].map((entry) => JSON.stringify(entry));
     const journal = [...this.malformedLines, ...entryLines].join('\n');
     this.hasUnsavedChanges = !this.host.writePrivateFile(this.fileName, journal);
+    if (!this.hasUnsavedChanges) this.expectedFileLength = journal.length;
     this.entryLineCount = entryLines.length;
   }
 }

@@ -1,15 +1,29 @@
 import { createKeyboardController } from '../controller';
 import type { KeyboardController, KeyboardViewport, ScheduleTimer } from '../controller/types';
 import { createEngineProvider } from '../controller/typing';
-import type { ReadLanguageFile } from '../engine/types';
 import { ExtensionStores } from './extension-stores';
 import { FocusTracker } from './focus-tracker';
 import { createHostTimers, type HostTimers } from './host-timers';
+import { createLanguageFileReader } from './language-file-reader';
 import { ScenePublisher } from './scene-publisher';
 import type { ExtensionEvent, ExtensionHost } from './types';
 
+/** The handler never rejects, because JavaScriptCore's exception handler does not receive rejections. */
+export function createEventHandler(host: ExtensionHost): (event: ExtensionEvent) => Promise<void> {
+  let extension = new KeyboardExtension(host);
+  return async (event) => {
+    try {
+      // A store reads its journal once, and iOS can run a process of the extension for each host app.
+      if (event.type === 'inputStart' && extension.hasStaleStores()) extension = new KeyboardExtension(host);
+      await extension.routeEvent(event);
+    } catch {
+      host.reportFailure();
+    }
+  };
+}
+
 /** Routes Swift's events to the shared keyboard controller. */
-export class KeyboardExtension {
+class KeyboardExtension {
   private readonly stores: ExtensionStores;
   private readonly timers: HostTimers;
   private readonly controller: KeyboardController;
@@ -25,16 +39,11 @@ export class KeyboardExtension {
     this.scenePublisher = new ScenePublisher(this.controller, host);
   }
 
-  /** Never rejects, because JavaScriptCore's exception handler does not receive rejections. */
-  async handleEvent(event: ExtensionEvent): Promise<void> {
-    try {
-      await this.routeEvent(event);
-    } catch {
-      this.host.reportFailure();
-    }
+  hasStaleStores(): boolean {
+    return this.stores.hasStaleJournal();
   }
 
-  private async routeEvent(event: ExtensionEvent): Promise<void> {
+  async routeEvent(event: ExtensionEvent): Promise<void> {
     switch (event.type) {
       case 'inputStart':
         this.stores.loadSharedState();
@@ -83,8 +92,7 @@ function createExtensionController(
   { registry }: ExtensionStores,
   scheduleTimer: ScheduleTimer,
 ): KeyboardController {
-  const readLanguageFile: ReadLanguageFile = (name) =>
-    JSON.parse(host.readTextFile('bundle', `${name}.json`) ?? '');
+  const readLanguageFile = createLanguageFileReader(host);
   return createKeyboardController({
     stores: registry,
     engines: createEngineProvider(readLanguageFile, registry),

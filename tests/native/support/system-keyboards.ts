@@ -1,5 +1,5 @@
 import { connectInputMethod } from '@/keyboard/android/connect-input-method';
-import { KeyboardExtension } from '@/keyboard/ios/keyboard-extension';
+import { createEventHandler } from '@/keyboard/ios/keyboard-extension';
 import { createHostedController } from '@/keyboard/view/create-hosted-controller';
 import { getFrameCenter } from '@tests/support/touch-keyboard';
 import { createMemoryDependencies, readLanguageFile } from '../../../tools/replay-keys/memory-dependencies';
@@ -78,13 +78,8 @@ export function createAndroidKeyboard(host = new FakeInputMethod()) {
   });
 }
 
-function startExtensionFromSource(host) {
-  const extension = new KeyboardExtension(host);
-  return (event) => extension.handleEvent(event);
-}
-
 /** `startExtension` returns the extension's event handler. */
-export function createIosKeyboard(host = new FakeExtensionHost(), startExtension = startExtensionFromSource) {
+export function createIosKeyboard(host = new FakeExtensionHost(), startExtension = createEventHandler) {
   host.sendEvent = startExtension(host);
   return new SystemKeyboardDriver({
     host,
