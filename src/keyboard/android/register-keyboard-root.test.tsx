@@ -15,7 +15,7 @@ async function renderKeyboardRoot(services = createDeviceServices()) {
   const [, getComponent] = registerComponent.mock.lastCall;
   const KeyboardRoot = getComponent();
   await render(<KeyboardRoot />);
-  return { inputMethod, field };
+  return { inputMethod, field, KeyboardRoot };
 }
 
 async function layOutKeyboard() {
@@ -62,6 +62,17 @@ test('stops listening to the service when the surface is released', async () => 
   await screen.unmount();
 
   expect(inputMethod.events.eventNames()).toEqual([]);
+});
+
+test('a new surface reports its unchanged height again', async () => {
+  const { inputMethod, KeyboardRoot } = await renderKeyboardRoot();
+  const expectedAppearance = inputMethod.setKeyboardAppearance.mock.lastCall;
+  await screen.unmount();
+  inputMethod.setKeyboardAppearance.mockClear();
+
+  await render(<KeyboardRoot />);
+
+  expect(inputMethod.setKeyboardAppearance).toHaveBeenCalledWith(...expectedAppearance);
 });
 
 test('offers the input method picker after a render error', async () => {
