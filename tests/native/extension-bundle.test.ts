@@ -186,6 +186,16 @@ test('reserves a key for switching keyboards when the system asks for one', asyn
   expect(host.getScene().nextKeyboardKeyFrame).not.toBeNull();
 });
 
+test('VoiceOver skips only the key under the native button that switches keyboards', async () => {
+  const { host, keyboard } = await launchExtension();
+
+  host.sendEvent({ type: 'layout', ...VIEWPORT, needsNextKeyboardKey: true });
+  await keyboard.waitUntilIdle();
+
+  const skippedKeys = host.getScene().keys.filter(({ accessibility }) => accessibility === null);
+  expect(skippedKeys).toMatchObject([{ contents: [{ icon: 'globe' }] }]);
+});
+
 test.each(['Voice input', 'Keyboard settings'])(
   '%s explains that the feature is in the app',
   async (label) => {

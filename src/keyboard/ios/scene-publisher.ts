@@ -1,5 +1,6 @@
-import type { KeyboardScene } from '../controller/scene/types';
+import type { KeyboardScene, SceneLayer } from '../controller/scene/types';
 import type { KeyboardController } from '../controller/types';
+import { getDistanceToFrame } from '../layouts/frame';
 import type { KeyboardIconName } from '../layouts/icon-name';
 import { SYMBOL_NAMES } from './symbol-names';
 import type { ExtensionHost, SceneLayerName, SceneUpdate } from './types';
@@ -45,13 +46,21 @@ function createSceneUpdate(scene: KeyboardScene, sentScene: KeyboardScene | null
     height: scene.height,
     backgroundColor: scene.backgroundColor,
     header: getChangedLayer('header'),
-    keys: getChangedLayer('keys'),
+    keys: getChangedLayer('keys') && hideNextKeyboardKeyFromVoiceOver(scene),
     grid: getChangedLayer('grid'),
     overlay: getChangedLayer('overlay'),
     hasGrid: scene.grid !== null,
     isOverlayModal: scene.isOverlayModal,
     nextKeyboardKeyFrame: scene.nextKeyboardKeyFrame,
   };
+}
+
+/** Only the native button above that key can switch keyboards. */
+function hideNextKeyboardKeyFromVoiceOver({ keys, nextKeyboardKeyFrame }: KeyboardScene): SceneLayer {
+  if (!nextKeyboardKeyFrame) return keys;
+  return keys.map((node) =>
+    getDistanceToFrame(node.frame, nextKeyboardKeyFrame) === 0 ? { ...node, accessibility: null } : node,
+  );
 }
 
 function replaceIconName(key: string, value: unknown): unknown {
