@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { use, useCallback, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { use, useEffect, useState } from 'react';
 import { KeyboardVisibilityContext } from '@/contexts/keyboard-visibility-context';
 import { useServices } from '@/contexts/services-context';
 import { useSettings } from '@/hooks/use-settings';
@@ -10,13 +10,12 @@ export function useBanner(): Banner | null {
   const { ads } = useServices().purchases;
   const { adsRemoved } = useSettings().settings;
   const isKeyboardVisible = use(KeyboardVisibilityContext);
+  const isActive = useIsFocused() && !adsRemoved;
   const [banner, setBanner] = useState<Banner | null>(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!adsRemoved) ads.loadBanner().then(setBanner, () => setBanner(null));
-    }, [ads, adsRemoved]),
-  );
+  useEffect(() => {
+    if (isActive) ads.loadBanner().then(setBanner, () => setBanner(null));
+  }, [ads, isActive]);
 
-  return adsRemoved || isKeyboardVisible ? null : banner;
+  return isActive && !isKeyboardVisible ? banner : null;
 }

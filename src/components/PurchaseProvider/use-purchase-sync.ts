@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useForegroundListener } from '@/hooks/use-foreground-listener';
 import { usePaymentDependencies, usePurchases } from '@/hooks/use-purchases';
 import { isPendingEasypaisa } from '@/services/purchases/easypaisa-payment';
+import { isOutcomeUnknown } from '@/services/purchases/entitlement';
 import { startPolling } from '@/services/purchases/payment-polling';
 import { recheckPurchases } from '@/services/purchases/restore';
 import { recordTransaction } from '@/services/purchases/store-purchase';
-import { isOutcomeUnknown } from '@/services/purchases/entitlement';
 
 export function usePurchaseSync(): void {
   const dependencies = usePaymentDependencies();

@@ -26,7 +26,7 @@ export function ReceiptCodeScreen(): ReactElement {
               autoCapitalize="characters"
               autoComplete="off"
               returnKeyType="done"
-              className="px-4"
+              className="px-2.5"
               value={codeText}
               onChangeText={handleCodeChange}
               onSubmitEditing={handleSubmit}

@@ -22,7 +22,12 @@ export function RemoveAdsScreen(): ReactElement {
             subtitle="Thank you for supporting Takhti."
           />
           {receipts.map((receipt) => (
-            <Receipt key={receipt.code} receipt={receipt} onCopy={handleCopyCode} onShare={handleShareCode} />
+            <Receipt
+              key={receipt.purchaseId}
+              receipt={receipt}
+              onCopy={handleCopyCode}
+              onShare={handleShareCode}
+            />
           ))}
         </ScreenScrollView>
       ) : (

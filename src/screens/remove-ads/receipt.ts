@@ -4,6 +4,7 @@ import { formatReceiptCode } from '@/services/purchases/payment-input';
 import { formatPrice } from '@/services/purchases/prices';
 
 export type ReceiptDetails = {
+  purchaseId: string;
   rows: { label: string; value: string }[];
   codeLabel: string;
   code: string;
@@ -20,12 +21,13 @@ const TEXTS_BY_METHOD: Record<PaymentMethod, { methodName: string; codeLabel: st
     },
     store: {
       methodName: 'Store purchase',
-      codeLabel: 'Store receipt code',
+      codeLabel: 'Transaction ID',
       restoreHint: 'On a new phone, sign in to the same store account and tap Restore.',
     },
   };
 
 export function buildReceipt({
+  id,
   method,
   providerRef,
   amount,
@@ -41,5 +43,5 @@ export function buildReceipt({
     rows.push({ label: 'Date', value: format(createdAt, 'd MMM yyyy') });
   }
   const code = method === 'easypaisa' ? formatReceiptCode(providerRef) : providerRef;
-  return { rows, codeLabel, code, restoreHint };
+  return { purchaseId: id, rows, codeLabel, code, restoreHint };
 }

@@ -161,6 +161,16 @@ test('checks the payment as soon as the user returns from the wallet app', async
   expect(screen.getByText('Ads removed')).toBeOnTheScreen();
 });
 
+test('shows the receipt code of a payment that timed out', async () => {
+  await renderScreen();
+  await payWithEasypaisa();
+  server.setLatestOutcome('failed', 'timeout');
+
+  await advanceTime(5_000);
+
+  expect(screen.getByText(RECEIPT_CODE)).toBeOnTheScreen();
+});
+
 test('pays again after a timeout once the user confirms', async () => {
   await renderScreen();
   await payWithEasypaisa();

@@ -1,12 +1,20 @@
 import { compareDesc } from 'date-fns';
 import type { IconName } from '@/components/Icon';
 import type { FailureReason, Purchase } from '@/persistence/purchase-store';
+import { formatReceiptCode } from '@/services/purchases/payment-input';
 import { getAgeMs } from '@/services/purchases/payment-timing';
 import type { ColorName } from '@/styles/colors';
 
-export type StatusMessage = { icon: IconName; color: ColorName; title: string; description: string };
+export type StatusMessage = {
+  icon: IconName;
+  color: ColorName;
+  title: string;
+  description: string;
+  /** The code of a payment that may have charged the user without removing the ads. */
+  receiptCode?: string;
+};
 
-/** How long a refusal is displayed. A timeout is displayed until its outcome is known. */
+/** How long a failure that charged nothing is displayed. */
 const REFUSAL_DISPLAY_PERIOD_MS = 60 * 60 * 1000;
 
 const ERROR_STYLE = { icon: 'alert-circle-outline', color: 'danger' } as const;
@@ -41,6 +49,11 @@ export const STATUS_MESSAGES = {
     ...WAITING_STYLE,
     title: 'Your last request is still open',
     description: 'Approve it in your Easy Paisa app, or try again in a minute.',
+  },
+  stillUnconfirmed: {
+    ...WAITING_STYLE,
+    title: 'Not confirmed yet',
+    description: 'Your last payment hasn’t gone through so far. Takhti checks each time you open it.',
   },
   storePending: {
     ...WAITING_STYLE,
@@ -91,11 +104,13 @@ export function describeLatestPurchase(purchases: readonly Purchase[]): StatusMe
     .at(0);
   if (purchase?.status === 'refunded') return STATUS_MESSAGES.refunded;
   if (purchase?.status === 'pending' && purchase.method === 'store') return STATUS_MESSAGES.storePending;
-  if (purchase?.failureReason === undefined) return null;
-  if (purchase.failureReason !== 'timeout' && getAgeMs(purchase) > REFUSAL_DISPLAY_PERIOD_MS) return null;
-  return {
-    ...ERROR_STYLE,
-    title: 'Payment failed',
-    description: FAILURE_DESCRIPTIONS[purchase.failureReason],
-  };
+  return purchase?.failureReason ? describeFailure(purchase, purchase.failureReason) : null;
+}
+
+function describeFailure(purchase: Purchase, reason: FailureReason): StatusMessage | null {
+  const message = { ...ERROR_STYLE, title: 'Payment failed', description: FAILURE_DESCRIPTIONS[reason] };
+  const isChargePossible = reason === 'timeout' || reason === 'amount_mismatch';
+  if (!isChargePossible) return getAgeMs(purchase) < REFUSAL_DISPLAY_PERIOD_MS ? message : null;
+  if (purchase.providerRef === null) return message;
+  return { ...message, receiptCode: formatReceiptCode(purchase.providerRef) };
 }

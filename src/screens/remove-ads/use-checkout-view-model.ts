@@ -25,6 +25,8 @@ type CheckoutViewModel = {
   handleReloadPrices: () => void;
 };
 
+const UNRESTORED_RESULTS: ActionResult[] = ['nothingToRestore', 'stillUnconfirmed', 'restoreFailed'];
+
 function getStatusMessage(result: ActionResult | null, purchases: readonly Purchase[]): StatusMessage | null {
   switch (result) {
     case 'earlierPaymentPending':
@@ -33,6 +35,7 @@ function getStatusMessage(result: ActionResult | null, purchases: readonly Purch
     case 'priceChanged':
     case 'rateLimited':
     case 'restoreFailed':
+    case 'stillUnconfirmed':
     case 'storeFailed':
       return STATUS_MESSAGES[result];
     default:
@@ -61,7 +64,7 @@ export function useCheckoutViewModel(): CheckoutViewModel {
     pendingPurchase,
     statusMessage: runningAction || pendingPurchase ? null : getStatusMessage(lastResult, purchases),
     runningAction,
-    isReceiptCodeOffered: lastResult === 'nothingToRestore' || lastResult === 'restoreFailed',
+    isReceiptCodeOffered: lastResult !== null && UNRESTORED_RESULTS.includes(lastResult),
     isRepeatSheetOpen: lastResult === 'needsConfirmation',
     handlePay: () => submitForm({ isRepeatConfirmed: false }),
     handleConfirmRepeat: () => submitForm({ isRepeatConfirmed: true }),

@@ -73,6 +73,14 @@ test('pays again without confirmation after a refusal', async () => {
   expect(app.server.payments.map(({ status }) => status)).toEqual(['failed', 'pending']);
 });
 
+test('opens the store after a refusal even if the server is unreachable', async () => {
+  app.server.refusalCode = 'unavailable';
+  await startCheckout(app, EASYPAISA_ORDER);
+  app.server.isOnline = false;
+
+  expect(await startCheckout(app, STORE_ORDER)).toBe('submitted');
+});
+
 test('requires confirmation while a store purchase awaits approval', async () => {
   app.billing.buy.mockResolvedValue({ status: 'pending' });
   await startCheckout(app, STORE_ORDER);

@@ -9,8 +9,8 @@ export type CheckoutResult =
   EasypaisaResult | StoreResult | 'alreadyPaid' | 'earlierPaymentPending' | 'needsConfirmation';
 
 /**
- * Starts a payment unless an earlier one is paid, pending on the server or impossible to check.
- * If an earlier outcome is still unknown after the check, it requires `isRepeatConfirmed`.
+ * Starts a payment unless an earlier one is paid or pending on the server.
+ * While an earlier outcome is unknown, it also requires a reachable server and `isRepeatConfirmed`.
  */
 export async function startCheckout(
   dependencies: PaymentDependencies,
@@ -21,8 +21,10 @@ export async function startCheckout(
   const checkResults = await recheckPurchases(dependencies);
   if (settingsStore.getSettings().adsRemoved) return 'alreadyPaid';
   if (checkResults.includes('pending')) return 'earlierPaymentPending';
-  if (checkResults.includes('unreachable')) return 'offline';
-  if (!isRepeatConfirmed && purchaseStore.getRecords().some(isOutcomeUnknown)) return 'needsConfirmation';
+  if (purchaseStore.getRecords().some(isOutcomeUnknown)) {
+    if (checkResults.includes('unreachable')) return 'offline';
+    if (!isRepeatConfirmed) return 'needsConfirmation';
+  }
 
   return order.method === 'store' ? buyFromStore(dependencies) : payWithEasypaisa(dependencies, order);
 }

@@ -19,7 +19,7 @@ export const accountNumberSchema = z
   .overwrite(normalizeCharacters)
   .min(1, 'Enter your Easy Paisa mobile number.')
   .overwrite((number) => number.replace(COUNTRY_AND_TRUNK_PREFIX, '0'))
-  .regex(/^03\d{9}$/, 'Enter 11 digits that start with 03, like 0300 1234567.');
+  .regex(/^03\d{9}$/, 'Enter 11 digits that start with 03.');
 
 /** Converts a retyped receipt code to a payment ref, whose Crockford Base32 alphabet has no I, L or O. */
 export const receiptCodeSchema = z

@@ -13,7 +13,8 @@ export function markFailed(purchase: Purchase, failureReason: FailureReason | un
 export function applyPayment(purchase: Purchase, payment: Payment | null): Purchase {
   if (purchase.status === 'refunded') return purchase;
   if (purchase.status === 'paid' && payment?.reason !== 'reversed') return purchase;
-  if (payment === null) return markFailed(purchase, 'unavailable');
+  // Only a payment that was never acknowledged is known to have charged nothing.
+  if (payment === null) return purchase.providerRef === null ? markFailed(purchase, 'unavailable') : purchase;
 
   const acknowledged = {
     ...purchase,

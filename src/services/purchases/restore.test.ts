@@ -41,6 +41,21 @@ test('finds nothing to restore on a new installation', async () => {
   expect(await restorePurchases(app)).toBe('nothingToRestore');
 });
 
+test('reports a timed-out payment as still unconfirmed', async () => {
+  await completePayment('failed', 'timeout');
+
+  expect(await restorePurchases(app)).toBe('stillUnconfirmed');
+});
+
+test('keeps an outcome unknown if the server no longer has the payment', async () => {
+  await completePayment('failed', 'timeout');
+  app.server.payments = [];
+
+  await recheckPurchases(app);
+
+  expect(app.getLatestPurchase().failureReason).toBe('timeout');
+});
+
 test('reports a failed restore if the server is unreachable', async () => {
   await completePayment('failed', 'timeout');
   app.server.isOnline = false;
@@ -154,6 +169,16 @@ test.each([
 
   expect(await redeemReceiptCode(app, ref)).toBe(expectedResult);
   expect(app.areAdsRemoved()).toBe(false);
+});
+
+test('removes the ads when the payment of an entered code is paid late', async () => {
+  const { ref } = app.server.addPayment({ status: 'failed', reason: 'timeout' });
+  await redeemReceiptCode(app, ref);
+  app.server.setLatestOutcome('paid');
+
+  await recheckPurchases(app);
+
+  expect(app.areAdsRemoved()).toBe(true);
 });
 
 test('does not call a receipt code unknown while offline', async () => {

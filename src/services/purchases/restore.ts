@@ -1,11 +1,11 @@
 import { findPaymentByRef, type Payment } from '@/api/payments';
 import type { Purchase } from '@/persistence/purchase-store';
 import { checkPayment, recordPayment, type CheckResult } from './easypaisa-payment';
-import { grantEntitlementIfPaid } from './entitlement';
+import { grantEntitlementIfPaid, isOutcomeUnknown } from './entitlement';
 import { checkStorePurchase } from './store-purchase';
 import type { PaymentDependencies } from './types';
 
-export type RestoreResult = 'restored' | 'nothingToRestore' | 'restoreFailed';
+export type RestoreResult = 'restored' | 'stillUnconfirmed' | 'nothingToRestore' | 'restoreFailed';
 export type RedemptionResult = 'restored' | 'unknownCode' | 'notPaid' | 'refunded' | 'offline';
 
 /** Updates every saved purchase without a prompt. Returns the result of each Easy Paisa check. */
@@ -24,8 +24,10 @@ export async function restorePurchases(dependencies: PaymentDependencies): Promi
   const [storeRestore] = await Promise.allSettled([dependencies.billing.restore()]);
   const checkResults = await recheckPurchases(dependencies);
   if (dependencies.settingsStore.getSettings().adsRemoved) return 'restored';
-  const isIncomplete = storeRestore.status === 'rejected' || checkResults.includes('unreachable');
-  return isIncomplete ? 'restoreFailed' : 'nothingToRestore';
+  if (storeRestore.status === 'rejected' || checkResults.includes('unreachable')) return 'restoreFailed';
+  return dependencies.purchaseStore.getRecords().some(isOutcomeUnknown)
+    ? 'stillUnconfirmed'
+    : 'nothingToRestore';
 }
 
 /** Restores the Easy Paisa payment `ref`, which may have been made on another installation. */
@@ -40,10 +42,11 @@ export async function redeemReceiptCode(
     return 'offline';
   }
   if (payment === null) return 'unknownCode';
-  if (payment.status !== 'paid') return payment.reason === 'reversed' ? 'refunded' : 'notPaid';
 
+  // An unpaid payment is saved too, so that a later check notices if it becomes paid.
   recordPayment(dependencies, findOrBuildPurchase(dependencies, ref), payment);
-  return 'restored';
+  if (payment.status === 'paid') return 'restored';
+  return payment.reason === 'reversed' ? 'refunded' : 'notPaid';
 }
 
 function findOrBuildPurchase({ purchaseStore, createId }: PaymentDependencies, ref: string): Purchase {

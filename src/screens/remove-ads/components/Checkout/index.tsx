@@ -67,7 +67,7 @@ export function Checkout(): ReactElement {
           <EmptyCheckout isLoading={isLoadingPrices} hasError={hasPriceError} onRetry={handleReloadPrices} />
         )}
         {pendingPurchase && <PendingPaymentCard purchase={pendingPurchase} />}
-        {statusMessage && (
+        {statusMessage && !isKeyboardVisible && (
           <StatusCard message={statusMessage}>
             {isReceiptCodeOffered && (
               <Button

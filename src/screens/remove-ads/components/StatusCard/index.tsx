@@ -7,7 +7,7 @@ import type { StatusMessage } from '../../status-messages';
 type StatusCardProps = PropsWithChildren<{ message: StatusMessage; titleAccessory?: ReactNode }>;
 
 export function StatusCard({ message, titleAccessory, children }: StatusCardProps): ReactElement {
-  const { icon, color, title, description } = message;
+  const { icon, color, title, description, receiptCode } = message;
 
   return (
     <View className="gap-2 rounded-card p-4" style={{ backgroundColor: getTintColor(color) }}>
@@ -24,6 +24,14 @@ export function StatusCard({ message, titleAccessory, children }: StatusCardProp
         {titleAccessory}
       </View>
       <Text className="text-sm text-white/75">{description}</Text>
+      {receiptCode !== undefined && (
+        <View>
+          <Text className="text-caption text-white/75">Receipt code</Text>
+          <Text selectable className="text-sm font-bold text-white">
+            {receiptCode}
+          </Text>
+        </View>
+      )}
       {children}
     </View>
   );
