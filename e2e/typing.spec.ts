@@ -4,6 +4,7 @@ import {
   getCandidates,
   getCenter,
   getKey,
+  getKeyboard,
   openPlaygroundField,
   tapKey,
   tapKeys,
@@ -76,4 +77,15 @@ test('types with a mouse', async ({ page }) => {
   for (const letter of 'dil') await getKey(page, letter).click();
 
   await expect(field).toHaveValue('دل');
+});
+
+test('types with the in-app keyboard before setup, and hides it', async ({ page }) => {
+  await openApp(page, '/learned-words/add', { switches: { keyboardStatus: 'notEnabled' } });
+  const field = await focusField(page, 'Takhti writes');
+
+  await tapKeys(page, 'mera ghar');
+  await tapKey(page, 'Hide keyboard');
+
+  await expect(field).toHaveValue('میرا گھر');
+  await expect(getKeyboard(page)).toBeHidden();
 });

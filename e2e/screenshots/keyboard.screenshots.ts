@@ -1,4 +1,4 @@
-import { expect, saveScreenshot, setDevSwitch, test } from '../support/app';
+import { expect, openApp, saveScreenshot, setDevSwitch, test } from '../support/app';
 import {
   focusField,
   getCandidate,
@@ -83,4 +83,22 @@ test('panels', async ({ page }) => {
   await captureAfterTap(page, 'Quick messages', 'keyboard-messages');
   await captureAfterTap(page, 'Islamic', 'keyboard-messages-islamic');
   await captureAfterTap(page, 'My messages', 'keyboard-messages-empty');
+});
+
+test('the in-app keyboard and landscape', async ({ page }) => {
+  await openApp(page, '/learned-words/add', { switches: { keyboardStatus: 'notEnabled' } });
+  await focusField(page, 'Takhti writes');
+  await tapKeys(page, 'ghar');
+  await saveScreenshot(page, 'keyboard-in-app');
+
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: height, height: width });
+  await page.addStyleTag({ content: '[class*="max-w-[480px]"] { max-width: none !important; }' });
+  await setDevSwitch(page, 'keyboardStatus', 'active');
+  await setDevSwitch(page, 'keyboardOrientation', 'landscape');
+  await expect(getKey(page, 'Hide keyboard')).toBeHidden();
+  await tapKeys(page, ' chalo');
+  await saveScreenshot(page, 'keyboard-landscape');
+  await tapKey(page, 'Switch language');
+  await capturePopup(page, 'ب', 'keyboard-landscape-popup');
 });

@@ -5,6 +5,7 @@ import { createHostedController } from '@/keyboard/view/create-hosted-controller
 import { defineDevSwitch } from '../../menu/dev-switch';
 import { keyboardStatusSwitch, platformSwitch } from '../fake-keyboard-status';
 import { setSystemDialog } from '../system-dialog';
+import './nastaliq-input.css';
 import { useFocusedField } from './use-focused-field';
 import { usePhoneFocusRules } from './use-phone-focus-rules';
 
@@ -12,6 +13,12 @@ const systemThemeSwitch = defineDevSwitch({
   id: 'systemTheme',
   label: 'System theme',
   options: ['dark', 'light'],
+});
+
+const orientationSwitch = defineDevSwitch({
+  id: 'keyboardOrientation',
+  label: 'Keyboard orientation',
+  options: ['portrait', 'landscape'],
 });
 
 function showKeyboardPicker(): void {
@@ -29,15 +36,17 @@ export function FakeSystemKeyboard({ children }: PropsWithChildren): ReactElemen
   const status = useSyncExternalStore(keyboardStatusSwitch.subscribe, keyboardStatusSwitch.getValue);
   const platform = useSyncExternalStore(platformSwitch.subscribe, platformSwitch.getValue);
   const systemTheme = useSyncExternalStore(systemThemeSwitch.subscribe, systemThemeSwitch.getValue);
+  const orientation = useSyncExternalStore(orientationSwitch.subscribe, orientationSwitch.getValue);
   const focusedField = useFocusedField();
   usePhoneFocusRules();
 
   useEffect(() => {
     controller.updateViewport({
+      isLandscape: orientation === 'landscape',
       isDarkMode: systemTheme === 'dark',
       needsNextKeyboardKey: platform === 'ios',
     });
-  }, [controller, systemTheme, platform]);
+  }, [controller, orientation, systemTheme, platform]);
 
   return (
     <KeyboardDock controller={controller} target={status === 'active' ? focusedField : null}>

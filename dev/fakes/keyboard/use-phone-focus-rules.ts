@@ -11,8 +11,8 @@ function keepFieldFocus(event: MouseEvent): void {
   if (isFieldFocused && isEventInside(event, controls)) event.preventDefault();
 }
 
-/** Without this, a key that hides the keyboard also clicks whatever takes its position. */
-function suppressClickAfterKey(event: Event): void {
+/** A key opens no context menu, and one that hides the keyboard does not click what takes its position. */
+function preventDefaultOnKeys(event: Event): void {
   if (event.cancelable && isEventInside(event, '[data-testid="keyboard-touch-area"]')) event.preventDefault();
 }
 
@@ -28,8 +28,8 @@ export function usePhoneFocusRules(): void {
     const listeners = new AbortController();
     const options = { signal: listeners.signal, capture: true };
     document.addEventListener('mousedown', keepFieldFocus, options);
-    document.addEventListener('touchend', suppressClickAfterKey, options);
-    document.addEventListener('contextmenu', suppressClickAfterKey, options);
+    document.addEventListener('touchend', preventDefaultOnKeys, options);
+    document.addEventListener('contextmenu', preventDefaultOnKeys, options);
     document.addEventListener('focusin', scrollToField, options);
     return () => listeners.abort();
   }, []);

@@ -144,7 +144,7 @@ class SceneKeyboardController implements KeyboardController {
   private getInteractiveScene(): InteractiveScene {
     return (this.interactiveScene ??= this.sceneBuilder.buildScene({
       viewport: this.viewport,
-      themeSetting: this.settingsStore.getSettings().keyboardTheme,
+      settings: this.settingsStore.getSettings(),
       policy: this.model.getPolicy(),
       layout: this.model.getLayoutOptions(this.viewport.needsNextKeyboardKey),
       typingState: this.typing.getState(),

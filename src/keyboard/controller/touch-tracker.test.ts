@@ -111,6 +111,16 @@ test('types the popup option that the finger slid to', async () => {
   expect(keyboard.getFieldText()).toBe('کیا؟');
 });
 
+test('types an open popup option before a later key from the other thumb', async () => {
+  const keyboard = await createPlainKeyboard();
+
+  const point = await keyboard.holdControl('e');
+  await keyboard.sendTouch('end', await keyboard.sendTouch('start', 'm', 1), 1);
+  await keyboard.sendTouch('end', point);
+
+  expect(keyboard.getFieldText()).toBe('3m');
+});
+
 test('moves the cursor towards the start of English text on a slide to the left', async () => {
   const keyboard = await createTouchKeyboard({ text: 'hello' });
 

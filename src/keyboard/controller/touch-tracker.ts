@@ -83,7 +83,7 @@ export class TouchTracker {
     this.delegate.playFeedback();
 
     const actionType = control.action.type;
-    if (actionType === 'backspace' || actionType === 'shift') this.performTapsThrough(pointer);
+    if (actionType === 'backspace' || actionType === 'shift') this.performPendingActions(pointer);
     if (actionType === 'backspace') this.scheduleRepeat(pointer, REPEAT_DELAY_MS);
     else this.scheduleLongPress(pointer);
     this.publishPresses();
@@ -97,17 +97,18 @@ export class TouchTracker {
   }
 
   private endPointer(pointer: Pointer, id: number): void {
-    this.performTapsThrough(pointer);
-    if (pointer.popup) this.delegate.performAction(pointer.popup.options[pointer.selectedOptionIndex].action);
+    this.performPendingActions(pointer);
     this.removePointer(id);
   }
 
-  /** Performs the pending taps of `lastPointer` and of every finger that landed before it. */
-  private performTapsThrough(lastPointer: Pointer): void {
+  /** Performs the pending actions of `lastPointer` and of every finger that landed before it. */
+  private performPendingActions(lastPointer: Pointer): void {
     for (const pointer of this.pointersById.values()) {
-      if (pointer.gesture === 'tap') {
+      const { gesture, control, popup, selectedOptionIndex } = pointer;
+      if (gesture === 'tap' || gesture === 'popup') {
         pointer.gesture = 'consumed';
-        this.delegate.performAction(pointer.control.action);
+        pointer.popup = null;
+        this.delegate.performAction((popup?.options[selectedOptionIndex] ?? control).action);
       }
       if (pointer === lastPointer) return;
     }

@@ -20,14 +20,20 @@ const MARK_NAMES: Record<string, string | undefined> = {
 };
 
 const DOTTED_CIRCLE = '\u25CC';
+const BISMILLAH_LIGATURE = '\uFDFD';
 
 export function getCharacterName(text: string): string {
   return MARK_NAMES[text] ?? text;
 }
 
-/** Returns `text` as a key shows it: a combining mark needs a base character. */
+export function isCombiningMark(text: string): boolean {
+  return text in MARK_NAMES;
+}
+
+/** Returns `text` as a key shows it: a combining mark needs a base, and the bismillah is too wide. */
 export function getCharacterLabel(text: string): string {
-  return MARK_NAMES[text] ? DOTTED_CIRCLE + text : text;
+  if (text === BISMILLAH_LIGATURE) return 'بسم';
+  return isCombiningMark(text) ? DOTTED_CIRCLE + text : text;
 }
 
 export function createCharacterKey(text: string, alternates: readonly string[] = []): KeyDefinition {

@@ -1,5 +1,5 @@
 import type { KeyboardMode } from '@/persistence/settings-store';
-import { createCharacterKey, getCharacterLabel } from './character-keys';
+import { createCharacterKey, isCombiningMark } from './character-keys';
 import { BACKSPACE_KEY, createIconKey } from './function-keys';
 import type { KeyDefinition, KeyRow, ShiftState } from './types';
 
@@ -90,7 +90,8 @@ function getUrduRows(isShifted: boolean): KeyRow[] {
       return {
         ...createCharacterKey(text, [secondText, ...others, ...digits]),
         action: { type: 'character', text: letter, shiftedText: shifted },
-        hint: getCharacterLabel(secondText),
+        // A mark is illegible at the size of a hint.
+        hint: isCombiningMark(secondText) ? undefined : secondText,
       };
     }),
   );

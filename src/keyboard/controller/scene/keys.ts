@@ -12,8 +12,14 @@ export const KEY_FONT_SIZE = 22;
 
 const HINT_SIZE = 14;
 const ARABIC_SCRIPT = /[\u0600-\u06FF\uFB50-\uFDFF]/;
-/** The font scale of ligatures that are several letters wide: ﷺ, ﷻ and ﷽. */
-const LIGATURE_SCALES: Record<string, number | undefined> = { '\uFDFA': 0.9, '\uFDFB': 0.9, '\uFDFD': 0.4 };
+/** Naskh punctuation is small, and the ligatures ﷺ and ﷻ are several letters wide. */
+const NASKH_SCALES: Record<string, number | undefined> = {
+  '۔': 1.3,
+  '،': 1.4,
+  '؛': 1.3,
+  '\uFDFA': 0.9,
+  '\uFDFB': 0.9,
+};
 
 type KeyColors = { background: Color; pressed: Color; label: Color };
 
@@ -25,7 +31,7 @@ export function createCharacterText(text: string, frame: Frame, fontSize: number
   if (ARABIC_SCRIPT.test(text)) {
     return createText(text, frame, {
       font: 'naskh',
-      fontSize: fontSize * (LIGATURE_SCALES[text] ?? 1),
+      fontSize: fontSize * (NASKH_SCALES[text] ?? 1),
       color,
     });
   }
@@ -74,7 +80,7 @@ function getKeyColors(style: KeyDefinition['style'], theme: KeyboardTheme): KeyC
     case 'function':
       return { background: theme.functionKey, pressed: theme.pressedKey, label: theme.text };
     case 'selected':
-      return { background: theme.accentTint, pressed: theme.pressedKey, label: theme.accent };
+      return { background: theme.accent, pressed: theme.accentFill, label: theme.background };
     case 'accent':
       return {
         background: theme.accentFill,

@@ -1,6 +1,7 @@
 import { getBounds, getColumnFrame, insetFrame, type Frame } from '../../layouts/frame';
 import type { KeyboardIconName } from '../../layouts/icon-name';
 import type { SceneElement } from '../control';
+import type { FieldPolicy } from '../field-policy';
 import type { AppOnlyFeature } from '../panel';
 import {
   createIcon,
@@ -40,6 +41,20 @@ type Dialog = {
   message: string;
   buttons: ButtonOptions[];
 };
+
+/** Says why the candidate row stays empty, if it does. */
+export function createSuggestionNotice(
+  policy: FieldPolicy,
+  isConversionEnabled: boolean,
+  { geometry, theme }: SceneStyle,
+): SceneElement[] {
+  if (policy.allowsSuggestions && isConversionEnabled) return [];
+  const text = policy.allowsSuggestions
+    ? 'Urdu and suggestions are off in Settings'
+    : 'Takhti doesn’t learn what you type here';
+  const textStyle = { fontSize: 13, color: theme.mutedText };
+  return [{ node: createLabelNode('suggestion-notice', text, geometry.candidatesFrame, textStyle) }];
+}
 
 export function createEmptyState(
   icon: KeyboardIconName,

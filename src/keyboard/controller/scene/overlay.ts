@@ -16,15 +16,24 @@ const MAX_OPTION_WIDTH = 42;
 const KEY_PREVIEW_FONT_SIZE = 29;
 
 type PopupOption = Pick<Control, 'action'> & { label: string; accessibilityLabel: string; fontSize: number };
+type PopupDefinition = { id: string; options: PopupOption[]; anchorFrame: Frame; isReversed: boolean };
 
 export function createAlternatesPopup({ node, alternates = [] }: Control, style: SceneStyle): Popup {
+  const maxWidth = MAX_OPTION_WIDTH - POPUP_PADDING;
+  const fontSize = Math.min(
+    ...alternates.map((text) => fitFontSize(text, 'system', KEY_FONT_SIZE, maxWidth)),
+  );
   const options = alternates.map((text): PopupOption => ({
     action: { type: 'character', text },
     label: getCharacterLabel(text),
     accessibilityLabel: getCharacterName(text),
-    fontSize: fitFontSize(text, 'system', KEY_FONT_SIZE, MAX_OPTION_WIDTH - 2 * POPUP_PADDING),
+    fontSize,
   }));
-  return createPopup(`popup-${node.id}`, options, node.frame, style);
+  // The first option is above the key, and the others extend towards the middle of the keyboard.
+  const extendsLeft = node.frame.x + node.frame.width / 2 > style.geometry.width / 2;
+  const centerOffset = ((extendsLeft ? -1 : 1) * (options.length - 1) * MAX_OPTION_WIDTH) / 2;
+  const anchorFrame = { ...node.frame, x: node.frame.x + centerOffset };
+  return createPopup({ id: `popup-${node.id}`, options, anchorFrame, isReversed: extendsLeft }, style);
 }
 
 export function createSkinTonePopup(
@@ -38,7 +47,7 @@ export function createSkinTonePopup(
     accessibilityLabel,
     fontSize: EMOJI_FONT_SIZE,
   }));
-  return createPopup('popup-skin-tones', options, cellFrame, style);
+  return createPopup({ id: 'popup-skin-tones', options, anchorFrame: cellFrame, isReversed: false }, style);
 }
 
 /** Dims the keyboard behind a popup that stays open, and closes it when touched. */
@@ -90,24 +99,22 @@ function createKeyPreview({ node, action }: Control, { geometry, theme }: SceneS
   return [{ ...createPopupBackground('key-preview', frame, theme), contents: [text] }];
 }
 
-/** The first option is above `anchorFrame`, and the others extend towards the middle of the keyboard. */
-function createPopup(id: string, options: PopupOption[], anchorFrame: Frame, style: SceneStyle): Popup {
-  const { geometry, theme } = style;
-  const optionWidth = Math.min(MAX_OPTION_WIDTH, (geometry.width - 4 * POPUP_PADDING) / options.length);
-  const extendsLeft = anchorFrame.x + anchorFrame.width / 2 > geometry.width / 2;
-  const centerOffset = ((extendsLeft ? -1 : 1) * (options.length - 1) * optionWidth) / 2;
-  const width = options.length * optionWidth + 2 * POPUP_PADDING;
-  const popupFrame = getFrameAbove({ ...anchorFrame, x: anchorFrame.x + centerOffset }, width, geometry);
+function createPopup(
+  { id, options, anchorFrame, isReversed }: PopupDefinition,
+  { geometry, theme }: SceneStyle,
+): Popup {
+  const width = Math.min(
+    options.length * MAX_OPTION_WIDTH + 2 * POPUP_PADDING,
+    geometry.width - 2 * POPUP_PADDING,
+  );
+  const popupFrame = getFrameAbove(anchorFrame, width, geometry);
   const optionsFrame = insetFrame(popupFrame, POPUP_PADDING, POPUP_PADDING);
 
   return {
     background: createPopupBackground(id, popupFrame, theme),
     options: options.map(({ action, label, accessibilityLabel, fontSize }, index) => {
-      const frame = getColumnFrame(
-        optionsFrame,
-        extendsLeft ? options.length - 1 - index : index,
-        options.length,
-      );
+      const columnIndex = isReversed ? options.length - 1 - index : index;
+      const frame = getColumnFrame(optionsFrame, columnIndex, options.length);
       const node = createNode(`${id}-${index}`, frame, {
         cornerRadius: KEY_CORNER_RADIUS,
         contents: [createCharacterText(label, getBounds(frame), fontSize, theme.text)],

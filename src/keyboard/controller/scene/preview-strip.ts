@@ -19,6 +19,8 @@ const STRIP_PADDING = 8;
 const CHIP_HEIGHT = 26;
 const ARROW_WIDTH = 26;
 const PREVIEW_FONT_SIZE = 14;
+/** Keeps a tall word such as کھینچیں below the keyboard's top edge. */
+const NASTALIQ_OFFSET_Y = 3;
 /** The share of the preview's width that the typed keys can take. */
 const MAX_CHIP_SHARE = 0.58;
 
@@ -97,7 +99,8 @@ function createConversionNode(
   const { height } = geometry.stripFrame;
   const x = chipFrame.x + chipFrame.width;
   const font = getWordFont(text);
-  const textFrame = { x: ARROW_WIDTH, y: 0, width: maxRight - x - ARROW_WIDTH, height };
+  const y = font === 'nastaliq' ? NASTALIQ_OFFSET_Y : 0;
+  const textFrame = { x: ARROW_WIDTH, y, width: maxRight - x - ARROW_WIDTH, height };
   const fontSize = fitFontSize(text, font, PREVIEW_FONT_SIZE, textFrame.width);
   const width = ARROW_WIDTH + Math.min(textFrame.width, estimateTextWidth(text, font, fontSize));
   return createNode(

@@ -81,6 +81,12 @@ test('has no microphone key in a password field', async () => {
   expect(keyboard.findNode('Voice input')).toBeUndefined();
 });
 
+test('says why there are no suggestions while the keyboard is disabled', async () => {
+  const keyboard = await createTouchKeyboard({ settings: { conversionEnabled: false } });
+
+  expect(keyboard.getNodeText('suggestion-notice')).toBe('Urdu and suggestions are off in Settings');
+});
+
 test('follows the system theme by default', async () => {
   const keyboard = await createTouchKeyboard({ viewport: { isDarkMode: true } });
 

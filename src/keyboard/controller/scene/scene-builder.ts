@@ -15,7 +15,7 @@ import { createKeyControls } from './keys';
 import { memoizeLastCall } from './memoize-last-call';
 import { createMessageGrid, createMessageTabs } from './messages-panel';
 import type { SceneStyle } from './nodes';
-import { createAppOnlyDialog, createForgetDialog } from './notices';
+import { createAppOnlyDialog, createForgetDialog, createSuggestionNotice } from './notices';
 import { createPopupBackdrop, createPressNodes } from './overlay';
 import { createPreviewStrip, createToolbar } from './preview-strip';
 import { KEYBOARD_THEMES, type KeyboardThemeName } from './themes';
@@ -23,7 +23,7 @@ import type { KeyboardScene, SceneGrid, SceneLayer } from './types';
 
 export type SceneInput = {
   viewport: KeyboardViewport;
-  themeSetting: Settings['keyboardTheme'];
+  settings: Settings;
   policy: FieldPolicy;
   layout: LayoutOptions;
   typingState: TypingState;
@@ -44,6 +44,7 @@ const EMPTY_LAYER: Layer = { nodes: [], controls: [] };
 export class SceneBuilder {
   private readonly getStyle = memoizeLastCall(createStyle);
   private readonly getToolbar = memoizeLastCall(createToolbar);
+  private readonly getNotice = memoizeLastCall(createSuggestionNotice);
   private readonly getHeader = memoizeLastCall(createHeader);
   private readonly getKeys = memoizeLastCall(createKeys);
   private readonly getGrid = memoizeLastCall(createGrid);
@@ -51,13 +52,14 @@ export class SceneBuilder {
   private lastLayout: LayoutOptions | null = null;
 
   buildScene(input: SceneInput): InteractiveScene {
-    const { viewport, themeSetting, policy, panel, modalPopup } = input;
+    const { viewport, settings, policy, panel, modalPopup } = input;
     const systemThemeName = viewport.isDarkMode ? 'dark' : 'light';
-    const themeName = themeSetting === 'system' ? systemThemeName : themeSetting;
+    const themeName = settings.keyboardTheme === 'system' ? systemThemeName : settings.keyboardTheme;
     const style = this.getStyle(viewport.width, viewport.isLandscape, themeName);
     const toolbar = this.getToolbar(policy.allowsVoice, input.canHide, style);
+    const notice = this.getNotice(policy, settings.conversionEnabled, style);
     const hasWidth = viewport.width > 0;
-    const header = hasWidth ? this.getHeader(panel, input.typingState, toolbar, style) : EMPTY_LAYER;
+    const header = hasWidth ? this.getHeader(panel, input.typingState, toolbar, notice, style) : EMPTY_LAYER;
     const keys = hasWidth ? this.getKeys(panel?.type, this.reuseLayout(input.layout), style) : EMPTY_LAYER;
     const overlay = this.getOverlay(modalPopup, input.presses, policy.allowsKeyPreview, style);
     const nextKeyboardKey = keys.controls.find(({ action }) => action.type === 'showKeyboardPicker');
@@ -95,12 +97,19 @@ function createLayer(elements: readonly SceneElement[]): Layer {
   return { nodes: elements.map(({ node }) => node), controls: elements.filter(isControl) };
 }
 
-function createHeader(panel: Panel | null, state: TypingState, toolbar: Control[], style: SceneStyle): Layer {
+function createHeader(
+  panel: Panel | null,
+  state: TypingState,
+  toolbar: Control[],
+  notice: SceneElement[],
+  style: SceneStyle,
+): Layer {
   switch (panel?.type) {
     case undefined:
     case 'moreCandidates':
       return createLayer([
         ...createPreviewStrip(state.preview, toolbar, style),
+        ...notice,
         ...createCandidateBar(state, panel !== null, style),
         ...(panel ? createMoreCandidates(panel.candidates, state, style) : []),
       ]);
