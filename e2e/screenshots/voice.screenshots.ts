@@ -40,6 +40,9 @@ test('captures dictation, translation and the history', async ({ page }) => {
   await captureState(page, 'Done', 'voice-editing');
   await getButton(page, 'Done').tap();
   await captureState(page, 'Tap and speak', 'voice-edited');
+  await focusField(page, 'English translation');
+  await captureState(page, 'Done', 'voice-editing-english');
+  await getButton(page, 'Done').tap();
 
   await getButton(page, 'Clear text').tap();
   await page.getByRole('tab', { name: 'Urdu', exact: true }).tap();
@@ -57,6 +60,7 @@ test('captures the screen’s errors', async ({ page }) => {
   await captureState(page, 'has no Urdu', 'voice-unsupported');
 
   await setDevSwitch(page, 'recognizer', 'silent');
+  await page.reload();
   await getButton(page, 'Start listening').tap();
   await captureState(page, 'Microphone is off', 'voice-denied');
 

@@ -15,6 +15,7 @@ export function LiveTranscript({ isCentered = false, ...textProps }: LiveTranscr
       ref={scrollViewRef}
       style={styles.scrollView}
       contentContainerStyle={[styles.content, isCentered && styles.centeredContent]}
+      nestedScrollEnabled
       keyboardShouldPersistTaps="always"
       onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
     >

@@ -7,8 +7,8 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { PHASE_CAPTIONS } from '@/voice/voice-messages';
 import { hasText } from '@/voice/voice-state';
+import { KeepAwake } from './components/KeepAwake';
 import { ModeToggle } from './components/ModeToggle';
 import { RecorderBar } from './components/RecorderBar';
 import { Transcript } from './components/Transcript';
@@ -21,6 +21,8 @@ export function VoiceScreen(): ReactElement {
     micControl,
     transcriptActions,
     isEditing,
+    showsRecorder,
+    caption,
     hasOutput,
     handleModeSelect,
     handleCopy,
@@ -31,6 +33,7 @@ export function VoiceScreen(): ReactElement {
 
   return (
     <Screen>
+      {micControl.isListening && <KeepAwake />}
       <ScreenHeader title="Voice">
         {isEditing ? (
           <Chip title="Done" isFilled onPress={() => Keyboard.dismiss()} />
@@ -38,21 +41,21 @@ export function VoiceScreen(): ReactElement {
           <IconButton icon="time-outline" label="History" onPress={handleOpenHistory} />
         )}
       </ScreenHeader>
-      {!isEditing && <ModeToggle mode={state.mode} onSelect={handleModeSelect} />}
+      {showsRecorder && <ModeToggle mode={state.mode} onSelect={handleModeSelect} />}
       <ScreenScrollView contentContainerClassName="grow gap-3 px-5 pb-2">
         {errorContent && !hasText(state.transcript) ? (
           <EmptyState {...errorContent} color={errorColor} />
         ) : (
           <>
             {errorContent && <Notice {...errorContent} color={errorColor} message={errorContent.title} />}
-            <Transcript state={state} {...transcriptActions} />
+            <Transcript state={state} isEditing={isEditing} {...transcriptActions} />
           </>
         )}
       </ScreenScrollView>
-      {!isEditing && (
+      {showsRecorder && (
         <RecorderBar
           micControl={micControl}
-          caption={PHASE_CAPTIONS[state.phase]}
+          caption={caption}
           hasOutput={hasOutput}
           onCopy={handleCopy}
           onShare={handleShare}

@@ -7,6 +7,7 @@ import { useStore } from '@/hooks/use-store';
 import { useTextSharing } from '@/hooks/use-text-sharing';
 import { useVoiceInput, type VoiceErrorContent } from '@/hooks/use-voice-input';
 import { VOICE_RESULT_STORE, type VoiceMode } from '@/persistence/voice-result-store';
+import { PHASE_CAPTIONS } from '@/voice/voice-messages';
 import { getOutputText, type VoiceState } from '@/voice/voice-state';
 
 export type TranscriptActions = {
@@ -23,6 +24,8 @@ type VoiceViewModel = {
   micControl: MicControl;
   transcriptActions: TranscriptActions;
   isEditing: boolean;
+  showsRecorder: boolean;
+  caption: string;
   hasOutput: boolean;
   handleModeSelect: (mode: VoiceMode) => void;
   handleCopy: () => void;
@@ -35,6 +38,7 @@ export function useVoiceViewModel(): VoiceViewModel {
   const { resultId } = useLocalSearchParams<{ resultId?: string }>();
   const resultStore = useStore(VOICE_RESULT_STORE);
   const { copyText, shareText } = useTextSharing();
+  const isEditing = use(KeyboardVisibilityContext) && !micControl.isListening;
   const outputText = getOutputText(state.mode, state.transcript);
 
   useForegroundListener(() => void controller.refreshError());
@@ -65,7 +69,9 @@ export function useVoiceViewModel(): VoiceViewModel {
       onClear: () => controller.clearTranscript(),
       onTranslate: () => void controller.translateSpeech(),
     },
-    isEditing: use(KeyboardVisibilityContext) && !micControl.isListening,
+    isEditing,
+    showsRecorder: !isEditing && state.error !== 'languageUnsupported',
+    caption: state.error && state.phase === 'idle' ? 'Tap to try again' : PHASE_CAPTIONS[state.phase],
     hasOutput: state.phase === 'idle' && outputText.trim() !== '',
     handleModeSelect: (mode) => controller.selectMode(mode),
     handleCopy: () => void copyText(outputText),

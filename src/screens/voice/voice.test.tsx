@@ -89,3 +89,16 @@ test('shares the edited English', async () => {
 
   expect(services.textSharing.shareText).toHaveBeenCalledWith('Hello, friend.');
 });
+
+test('says that Urdu is unsupported instead of offering the mic', async () => {
+  const services = createTestServices();
+  services.voice.recognizer = {
+    ...services.voice.recognizer,
+    checkSupport: async () => 'languageUnsupported',
+  };
+
+  await renderApp('/voice', services);
+
+  expect(await screen.findByText(/has no Urdu/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start listening' })).toBeNull();
+});

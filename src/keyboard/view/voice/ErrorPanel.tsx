@@ -31,7 +31,7 @@ export function ErrorPanel({ theme, content, isRowLayout, onRetry }: ErrorPanelP
           {description}
         </OverlayText>
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isRowLayout && styles.stackedActions]}>
         {onRetry && <OverlayButton theme={theme} title="Try again" isFilled={!action} onPress={onRetry} />}
         {action && <OverlayButton theme={theme} isFilled {...action} />}
       </View>
@@ -53,4 +53,5 @@ const styles = StyleSheet.create({
   message: { flexShrink: 1, maxWidth: 300, gap: 4 },
   title: { fontSize: 17, fontWeight: '700' },
   actions: { flexDirection: 'row', gap: 10 },
+  stackedActions: { flexDirection: 'column' },
 });

@@ -21,6 +21,7 @@ export function VoiceOverlay({ theme, ...options }: VoiceOverlayProps): ReactEle
   const { state, errorContent, micControl, handleModeSelect, handleTranslate, handleInsertUrdu } =
     useVoiceOverlayViewModel(options);
   const [isRowLayout, setIsRowLayout] = useState(false);
+  const urduText = getVisibleUrduText(state);
   const hasPendingText = hasText(state.transcript);
   const showsError = errorContent !== null && !hasPendingText;
   const needsPermission = state.error === 'permissionRequired' || state.error === 'permissionDenied';
@@ -51,8 +52,8 @@ export function VoiceOverlay({ theme, ...options }: VoiceOverlayProps): ReactEle
             </OverlayText>
           )}
           <View style={[styles.body, isRowLayout && styles.rowBody]}>
-            <LiveTranscript isCentered fontSize={19} color={theme.text}>
-              {getVisibleUrduText(state)}
+            <LiveTranscript isCentered fontSize={19} color={urduText ? theme.text : theme.mutedText}>
+              {urduText || 'اردو میں بولیے'}
             </LiveTranscript>
             {hasPendingText ? (
               <PendingTextActions

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { LiveTranscript } from '@/components/LiveTranscript';
@@ -17,54 +17,71 @@ import { TranscriptCard } from '../TranscriptCard';
 import { TranslationNotice } from '../TranslationNotice';
 
 const URDU_FONT_SIZE = 20;
+/** Each card has room for at least two lines. */
+const MIN_URDU_CARD_HEIGHT = 156;
+const MIN_ENGLISH_CARD_HEIGHT = 102;
 
+type TranscriptProps = TranscriptActions & { state: VoiceState; isEditing: boolean };
+
+/** While the keyboard is open, only the card being edited shows, so that it fits above the keys. */
 export function Transcript({
   state,
+  isEditing,
   onUrduChange,
   onEnglishChange,
   onCopyUrdu,
   onClear,
   onTranslate,
-}: TranscriptActions & { state: VoiceState }): ReactElement {
+}: TranscriptProps): ReactElement {
+  const [lastFocusedField, setLastFocusedField] = useState<'urdu' | 'english' | null>(null);
   const { urduText, englishText } = state.transcript;
   const isEditable = !isListening(state);
   const hasEditableText = isEditable && hasText(state.transcript);
-  const showsEnglish = state.mode === 'ur_en' && englishText !== undefined;
+  const editedField = isEditing ? lastFocusedField : null;
+  const showsEnglish = state.mode === 'ur_en' && englishText !== undefined && editedField !== 'urdu';
 
   return (
     <>
-      <TranscriptCard
-        title={hasEditableText ? 'Urdu · tap to edit' : 'Urdu'}
-        isHighlighted={!isEditable}
-        actions={
-          hasEditableText && (
-            <>
-              {showsEnglish && (
-                <IconButton icon="copy-outline" label="Copy Urdu" color="muted" onPress={onCopyUrdu} />
-              )}
-              <IconButton icon="close" label="Clear text" color="muted" onPress={onClear} />
-            </>
-          )
-        }
-      >
-        {isEditable ? (
-          <UrduTextInput
-            aria-label="Urdu transcript"
-            placeholder="What you say appears here."
-            multiline
-            textAlignVertical="top"
-            fontSize={URDU_FONT_SIZE}
-            className="flex-1 px-4 py-2"
-            value={urduText}
-            onChangeText={onUrduChange}
-          />
-        ) : (
-          <LiveTranscript fontSize={URDU_FONT_SIZE}>{getVisibleUrduText(state)}</LiveTranscript>
-        )}
-      </TranscriptCard>
+      {editedField !== 'english' && (
+        <TranscriptCard
+          minHeight={MIN_URDU_CARD_HEIGHT}
+          title={hasEditableText ? 'Urdu · tap to edit' : 'Urdu'}
+          isHighlighted={!isEditable || editedField === 'urdu'}
+          actions={
+            hasEditableText && (
+              <>
+                {showsEnglish && (
+                  <IconButton icon="copy-outline" label="Copy Urdu" color="muted" onPress={onCopyUrdu} />
+                )}
+                <IconButton icon="close" label="Clear text" color="muted" onPress={onClear} />
+              </>
+            )
+          }
+        >
+          {isEditable ? (
+            <UrduTextInput
+              aria-label="Urdu transcript"
+              placeholder="آپ کی بات یہاں لکھی جائے گی"
+              multiline
+              textAlignVertical="top"
+              fontSize={URDU_FONT_SIZE}
+              className="flex-1 px-4 py-2"
+              value={urduText}
+              onChangeText={onUrduChange}
+              onFocus={() => setLastFocusedField('urdu')}
+            />
+          ) : (
+            <LiveTranscript fontSize={URDU_FONT_SIZE}>{getVisibleUrduText(state)}</LiveTranscript>
+          )}
+        </TranscriptCard>
+      )}
       <TranslationNotice status={getTranslationStatus(state)} onTranslate={onTranslate} />
       {showsEnglish && (
-        <TranscriptCard title={isEditable ? 'English · tap to edit' : 'English'} isHighlighted={isEditable}>
+        <TranscriptCard
+          minHeight={MIN_ENGLISH_CARD_HEIGHT}
+          title={isEditable ? 'English · tap to edit' : 'English'}
+          isHighlighted={isEditable}
+        >
           <PlainTextInput
             aria-label="English translation"
             multiline
@@ -74,11 +91,12 @@ export function Transcript({
             className="flex-1 px-4 pb-2 pt-0 leading-6"
             value={englishText}
             onChangeText={onEnglishChange}
+            onFocus={() => setLastFocusedField('english')}
           />
         </TranscriptCard>
       )}
       {!showsEnglish && state.phase === 'translating' && (
-        <TranscriptCard title="English">
+        <TranscriptCard minHeight={MIN_ENGLISH_CARD_HEIGHT} title="English">
           <Skeleton label="Translating">
             <View className="gap-3 px-4 pt-1">
               <View className="h-3.5 rounded-full bg-track" />
