@@ -44,7 +44,8 @@ test('finds greetings from Roman Urdu offline', async ({ page }) => {
     ['salgirah', 'Happy birthday'],
     ['subah', 'Good morning'],
   ]) {
-    await getSearchField(page).fill(query);
+    await getSearchField(page).clear();
+    await getSearchField(page).pressSequentially(query);
     await expect(getButton(page, GREETINGS[topic][0])).toBeInViewport();
   }
 });
@@ -56,6 +57,17 @@ test('finds a greeting from a query typed on the Takhti keyboard', async ({ page
   await tapKeys(page, 'jumma muba');
 
   await expect(getButton(page, GREETINGS.Jumma[0])).toBeInViewport();
+});
+
+test('shows the first match and keeps the focus when the list was scrolled', async ({ page }) => {
+  await openApp(page, '/messages');
+  await getButton(page, GREETINGS['Good night'][0]).scrollIntoViewIfNeeded();
+  await getSearchField(page).tap();
+
+  await getSearchField(page).pressSequentially('subah');
+
+  await expect(getButton(page, FIRST_GREETING)).toBeInViewport();
+  await expect(getSearchField(page)).toBeFocused();
 });
 
 test('copies a message to the clipboard', async ({ page }) => {

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, Keyboard, View } from 'react-native';
 import type { QuickMessage } from '@/persistence/quick-message-store';
 import type { MessageActions } from '../../use-quick-messages-view-model';
 import { MessageCard } from '../MessageCard';
@@ -13,7 +12,7 @@ type MessageListProps = PropsWithChildren<{
 
 /** `children` are its header. It scrolls to the top when `query` or the first message changes. */
 export function MessageList({ messages, query, actions, children }: MessageListProps): ReactElement {
-  const listRef = useRef<FlashListRef<QuickMessage>>(null);
+  const listRef = useRef<FlatList<QuickMessage>>(null);
   const firstMessageId = messages[0]?.id;
 
   useEffect(() => {
@@ -21,15 +20,16 @@ export function MessageList({ messages, query, actions, children }: MessageListP
   }, [query, firstMessageId]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={messages}
-      keyExtractor={(message) => message.id}
       renderItem={({ item }) => <MessageCard message={item} {...actions} />}
       ListHeaderComponent={<View className="min-h-2">{children}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
+      // Nastaliq is slow to shape, so the list renders few cards beyond the viewport.
+      initialNumToRender={6}
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
     />
   );
 }
