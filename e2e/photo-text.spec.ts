@@ -1,17 +1,19 @@
 import { PNG } from 'pngjs';
 import { createTestLayer, createTestProject } from '../tests/support/photo-fixtures';
 import { expect, getButton, openApp, test } from './support/app';
+import { getKeyboard, tapKeys } from './support/keyboard';
 import {
   addText,
   dragElement,
   findPixels,
-  getCenter,
+  getStableCenter,
   getLayer,
   getRelativeBox,
   openDraft,
   pickGalleryPhoto,
   readStoredLayers,
   savePicture,
+  waitForStyleSheet,
 } from './support/photo-text';
 
 /** A JPEG APP1 segment whose only EXIF tag is Orientation 6: rotate 90° clockwise. */
@@ -68,6 +70,19 @@ test('saves a PNG with a resized layer on a gallery photo, and keeps a draft', a
   expect(containsBounds(await getRelativeBox(page, 'خوش آمدید'), changes.bounds)).toBe(true);
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Open draft: خوش آمدید')).toBeVisible();
+});
+
+test('adds Roman Urdu from the in-app keyboard, including the unfinished word', async ({ page }) => {
+  await openApp(page, '/photo-text', { switches: { keyboardStatus: 'notEnabled' } });
+  await getButton(page, 'Emerald background').click();
+  await getButton(page, 'Add text').click();
+
+  await tapKeys(page, 'eid mubarak');
+  await getButton(page, 'Done').click();
+
+  await waitForStyleSheet(page);
+  await expect(getLayer(page, 'عید مبارک')).toBeVisible();
+  await expect(getKeyboard(page)).toBeHidden();
 });
 
 test('exports a reopened 6000 × 4000 photo at 4096 × 2731 with sharp text', async ({ page }) => {
@@ -159,7 +174,7 @@ test('imports a photo upright by its EXIF orientation', async ({ page }) => {
 
 test('resizes and rotates a layer with two fingers', async ({ page }) => {
   await openDraft(page, createTestProject());
-  const center = await getCenter(getLayer(page, 'عید مبارک'));
+  const center = await getStableCenter(getLayer(page, 'عید مبارک'));
   const session = await page.context().newCDPSession(page);
 
   for (let step = 0; step <= 20; step += 1) {

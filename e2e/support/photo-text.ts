@@ -1,5 +1,6 @@
 import { PNG } from 'pngjs';
 import { expect, getButton, openApp, seedRecords } from './app';
+import { getCenter } from './keyboard';
 
 export async function openDraft(page, project) {
   await seedRecords(page, 'photo-projects', { [project.id]: project });
@@ -17,10 +18,9 @@ export function getLayer(page, text) {
 }
 
 /** Returns the element's centre once it has stopped moving. */
-export async function getCenter(locator) {
+export async function getStableCenter(locator) {
   await (await locator.elementHandle()).waitForElementState('stable');
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
+  return getCenter(locator);
 }
 
 export async function waitForStyleSheet(page) {
@@ -29,7 +29,7 @@ export async function waitForStyleSheet(page) {
 }
 
 export async function selectLayer(page, text) {
-  const { x, y } = await getCenter(getLayer(page, text));
+  const { x, y } = await getStableCenter(getLayer(page, text));
   await page.mouse.click(x, y);
   await waitForStyleSheet(page);
 }
@@ -42,7 +42,7 @@ export async function addText(page, text) {
 }
 
 export async function dragElement(page, locator, offset) {
-  const { x, y } = await getCenter(locator);
+  const { x, y } = await getStableCenter(locator);
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x + offset.x, y + offset.y, { steps: 12 });

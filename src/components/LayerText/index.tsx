@@ -1,5 +1,5 @@
 import type { ComponentPropsWithRef, ReactElement } from 'react';
-import { PixelRatio, View, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, View, type TextStyle } from 'react-native';
 import type { Point } from '@/photo-text/geometry';
 import type { TextLayer } from '@/photo-text/project';
 import { estimateLayerSizeEm, LAYER_PADDING_EM } from '@/photo-text/text-fitting';
@@ -70,7 +70,9 @@ function Stroke(props: PaintProps): ReactElement {
   const { layer, lines, fontSize } = props;
   const sizeEm = estimateLayerSizeEm(lines, layer.font);
   const height = sizeEm.height * fontSize;
-  const copyFontSize = getStrokeFontSize(fontSize, sizeEm, PixelRatio.get());
+  // Android keeps no bitmap per copy, and its letter widths match the fill's only at the same size.
+  const copyFontSize =
+    Platform.OS === 'ios' ? getStrokeFontSize(fontSize, sizeEm, PixelRatio.get()) : fontSize;
   const offsets = getStrokeOffsets((copyFontSize * layer.strokeWidth) / 100, PixelRatio.get());
   const transform = [{ scale: fontSize / copyFontSize }];
 

@@ -71,9 +71,7 @@ export function PhotoStartScreen(): ReactElement {
           onFormatChange={handleBackgroundFormatChange}
           onPick={handlePickBackground}
         />
-        {incomingText === '' && (
-          <DraftList drafts={drafts} onOpen={handleOpenDraft} onDelete={handleRequestDelete} />
-        )}
+        <DraftList drafts={drafts} onOpen={handleOpenDraft} onDelete={handleRequestDelete} />
       </ScreenScrollView>
       {isImporting && <ProgressOverlay message="Opening photo…" />}
       <ConfirmSheet

@@ -57,7 +57,7 @@ export function usePhotoStartViewModel(): PhotoStartViewModel {
   const font = params.font === 'naskh' ? 'naskh' : 'nastaliq';
 
   function openProject(id: string): void {
-    // The user may have left during an import, or tapped twice.
+    // The user may have left during an import.
     if (navigation.isFocused()) router.navigate(`/photo-text/${id}`);
   }
 
@@ -70,6 +70,8 @@ export function usePhotoStartViewModel(): PhotoStartViewModel {
   }
 
   function handlePickBackground({ colors }: Background): void {
+    // A double tap would start a second project.
+    if (!navigation.isFocused()) return;
     const size = BACKGROUND_SIZES[backgroundFormat];
     startProject({ ...size, sourceUri: null, thumbnailUri: null, backgroundColors: colors });
   }

@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Keyboard, Text, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { DiscardSheet } from '@/components/DiscardSheet';
 import { Screen } from '@/components/Screen';
@@ -26,6 +26,7 @@ export function TextEntryForm({ initialText, font, onSubmit, onClose }: TextEntr
   const captionClass = `text-caption ${isTooLong ? 'text-danger' : 'text-muted'}`;
 
   function handleBack(): void {
+    Keyboard.dismiss();
     if (text === initialText) onClose();
     else setIsConfirmingDiscard(true);
   }
@@ -49,8 +50,7 @@ export function TextEntryForm({ initialText, font, onSubmit, onClose }: TextEntr
               aria-label="Text on the picture"
               placeholder="یہاں لکھیں"
               font={font}
-              fontSize={22}
-              style={{ flex: 1, paddingHorizontal: 18, paddingVertical: 12, textAlignVertical: 'top' }}
+              style={{ flex: 1, textAlignVertical: 'top' }}
               value={inputText}
               onChangeText={setInputText}
             />
@@ -59,7 +59,7 @@ export function TextEntryForm({ initialText, font, onSubmit, onClose }: TextEntr
             <Text aria-live="polite" className={`flex-1 ${captionClass}`}>
               {isTooLong
                 ? `One text holds up to ${MAX_LAYER_CHARACTERS} characters. Add the rest as another text.`
-                : 'Type in Roman Urdu, like “eid mubarak”.'}
+                : 'Try typing “eid mubarak”.'}
             </Text>
             <Text className={captionClass}>{`${characterCount} / ${MAX_LAYER_CHARACTERS}`}</Text>
           </View>
