@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { useKeyboardStatus } from '@/hooks/use-keyboard-status';
 import { containsUrduLetter } from '@/keyboard/engine/orthography';
@@ -48,10 +48,9 @@ export function UrduTextInput({
     },
   });
 
-  // The status decides which keyboard opens, so the focus waits for it.
-  useEffect(() => {
-    if (autoFocus && isStatusKnown) inputRef.current?.focus();
-  }, [autoFocus, isStatusKnown]);
+  // The status decides which keyboard opens, so an auto-focused field mounts again once it is known.
+  // Calling `focus()` would not do: Android runs it before it applies `showSoftInputOnFocus`.
+  const shouldAutoFocus = autoFocus && isStatusKnown;
 
   // A screen that is covered stays mounted, and its field would keep the keyboard open.
   useFocusEffect(useCallback(() => () => inputRef.current?.blur(), []));
@@ -61,7 +60,9 @@ export function UrduTextInput({
 
   return (
     <TextInput
+      key={String(shouldAutoFocus)}
       ref={inputRef}
+      autoFocus={shouldAutoFocus}
       placeholderTextColor={colors.muted}
       selectionColor={colors.accent}
       className={className}
