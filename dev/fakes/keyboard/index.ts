@@ -1,12 +1,17 @@
+import { createEngineProvider } from '@/keyboard/controller/typing';
 import type { StoreRegistry } from '@/persistence/store-registry';
-import { createDeviceKeyboardServices } from '@/services/keyboard/device-keyboard-services';
+import { createClickPlayer } from '@/services/keyboard/click-sound';
+import { readBundledLanguageFile } from '@/services/keyboard/read-bundled-language-file';
 import type { KeyboardServices } from '@/services/keyboard/types';
 
-/** The real services without vibration, which a browser refuses until the first completed tap. */
+/** The real engines and the bundled click, without vibration. */
 export function createFakeKeyboardServices(stores: StoreRegistry): KeyboardServices {
-  const services = createDeviceKeyboardServices(stores);
+  const playClick = createClickPlayer();
   return {
-    ...services,
-    playKeyFeedback: (feedback) => services.playKeyFeedback({ ...feedback, hasVibration: false }),
+    engines: createEngineProvider(readBundledLanguageFile, stores),
+    readLanguageFile: readBundledLanguageFile,
+    playKeyFeedback({ hasSound }) {
+      if (hasSound) void playClick();
+    },
   };
 }

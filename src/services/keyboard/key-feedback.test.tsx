@@ -1,6 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { flushPromises } from '@tests/support/typing-keyboard';
+import { SystemKeyboard } from '../../../modules/system-keyboard';
 import { createKeyFeedbackPlayer } from './key-feedback';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
@@ -9,7 +11,8 @@ const SOUND_ONLY = { hasSound: true, hasVibration: false };
 
 beforeEach(() => jest.clearAllMocks());
 
-test('plays every click through one audio player', async () => {
+test('plays every click through one audio player on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   const playKeyFeedback = createKeyFeedbackPlayer();
 
   playKeyFeedback(SOUND_ONLY);
@@ -19,7 +22,9 @@ test('plays every click through one audio player', async () => {
   expect(createAudioPlayer.mock.results[0].value.play).toHaveBeenCalledTimes(2);
 });
 
-test('mixes the click with the audio of other apps', () => {
+test('mixes the click with the audio of other apps on iOS', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
   createKeyFeedbackPlayer()(SOUND_ONLY);
 
   expect(setAudioModeAsync).toHaveBeenCalledWith(
@@ -33,4 +38,12 @@ test('vibrates without creating an audio player', async () => {
 
   expect(selectionAsync).toHaveBeenCalledTimes(1);
   expect(createAudioPlayer).not.toHaveBeenCalled();
+});
+
+test("plays the system's key sound on Android", () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  createKeyFeedbackPlayer()(SOUND_ONLY);
+
+  expect(SystemKeyboard.playKeySound).toHaveBeenCalledTimes(1);
 });

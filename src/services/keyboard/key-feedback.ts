@@ -1,25 +1,15 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
+import { SystemKeyboard } from '../../../modules/system-keyboard';
+import { createClickPlayer } from './click-sound';
 import type { KeyboardServices } from './types';
 
-async function createClickPlayer(): Promise<AudioPlayer> {
-  // Any other interruption mode takes audio focus, which would pause the user's music on each key.
-  await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: false });
-  return createAudioPlayer(require('@assets/sounds/key-click.wav'), { keepAudioSessionActive: true });
-}
-
-/** Creates the audio player on the first sound. Neither sound nor vibration needs an Activity. */
+/** Neither the sound nor the vibration needs an Activity. */
 export function createKeyFeedbackPlayer(): KeyboardServices['playKeyFeedback'] {
-  let playerPromise: Promise<AudioPlayer> | null = null;
-
-  async function playClick(): Promise<void> {
-    const player = await (playerPromise ??= createClickPlayer());
-    await player.seekTo(0);
-    player.play();
-  }
-
+  const playClick = createClickPlayer();
   return ({ hasSound, hasVibration }) => {
     if (hasVibration) void selectionAsync();
-    if (hasSound) void playClick();
+    // On Android an audio player opens a media session, which takes the headset buttons from other apps.
+    if (hasSound) void (Platform.OS === 'android' ? SystemKeyboard.playKeySound() : playClick());
   };
 }
