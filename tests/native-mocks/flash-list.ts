@@ -1,1 +1,0 @@
-import '@shopify/flash-list/jestSetup';
