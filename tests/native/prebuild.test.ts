@@ -113,11 +113,26 @@ describe('Android', () => {
     expect(sortUnique(mergedNames)).toEqual([
       'android.permission.CAMERA',
       'android.permission.INTERNET',
-      'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.RECORD_AUDIO',
       'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  test('release builds run the R8 optimizer, which removes the debug logs of dictated text', () => {
+    expect(readText('android/gradle.properties')).toContain('android.enableMinifyInReleaseBuilds=true');
+    expect(readText('android/app/build.gradle')).toContain('proguard-android-optimize.txt');
+  });
+
+  test('the theme gives text inputs a shadow that widens their clip', async () => {
+    const { resources } = await readXml('android/app/src/main/res/values/styles.xml');
+    const findByName = (elements, name) => elements.find(({ $ }) => $.name === name);
+
+    const reference = findByName(findByName(resources.style, 'AppTheme').item, 'editTextStyle')._;
+    const style = findByName(resources.style, reference.replace('@style/', ''));
+
+    expect(style.$.parent).toBe('Widget.AppCompat.EditText');
+    expect(Number(findByName(style.item, 'android:shadowDx')._)).toBeGreaterThan(0);
   });
 
   test('the text and icon fonts are registered without an Activity', () => {
