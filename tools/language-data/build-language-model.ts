@@ -24,6 +24,8 @@ export type LanguageModelSource = {
   /** How many bigrams to keep, then how many trigrams if any. */
   ngramLimits: readonly number[];
   offensiveWords: ReadonlySet<string>;
+  /** Scales a word's probability in every context, to adapt the model to another kind of text. */
+  getWordFactor?: (word: string) => number;
 };
 
 type Distribution = {
@@ -35,29 +37,33 @@ type Distribution = {
 
 type Ngram = { contextKey: number; wordId: number; probability: number; gain: number };
 
-/** Returns the weighted sum of each word's relative frequency in `corpora`. */
-export function mixWordFrequencies(corpora: readonly Corpus[]): Counts {
+/** Returns the weighted sum of each word's relative frequency in `corpora`, each count less `discount`. */
+export function mixWordFrequencies(corpora: readonly Corpus[], discount = 0): Counts {
   const frequencies: Counts = new Map();
   for (const { weight, countsByOrder } of corpora) {
     const totalCount = sumValues(countsByOrder[0].values());
-    for (const [word, count] of countsByOrder[0]) addCount(frequencies, word, (weight * count) / totalCount);
+    for (const [word, count] of countsByOrder[0])
+      addCount(frequencies, word, (weight * (count - discount)) / totalCount);
   }
   return frequencies;
 }
 
 export function buildLanguageModel(source: LanguageModelSource): LanguageModelData {
-  const { wordFrequencies, corpora, ngramLimits, offensiveWords } = source;
+  const { wordFrequencies, corpora, ngramLimits, offensiveWords, getWordFactor = () => 1 } = source;
   const words = [...wordFrequencies.keys()].sort();
   const idByWord = new Map([...words, SENTENCE_START].map((word, wordId) => [word, wordId]));
-  const total = sumValues(wordFrequencies.values());
+  const factors = words.map(getWordFactor);
+  const frequencies = words.map((word, wordId) => wordFrequencies.get(word)! * factors[wordId]);
+  const total = sumValues(frequencies);
   const data: LanguageModelData = {
     words: joinRows(words),
-    wordProbabilities: packProbabilities(words.map((word) => wordFrequencies.get(word)! / total)),
+    wordProbabilities: packProbabilities(frequencies.map((frequency) => frequency / total)),
     ngramTables: [],
     offensiveWordIds: words.flatMap((word, wordId) => (offensiveWords.has(word) ? [wordId] : [])),
   };
   ngramLimits.forEach((limit, index) => {
     const distributions = mixDistributions(corpora, index + 2, idByWord);
+    for (const { weightByWordId } of distributions) scaleWeights(weightByWordId, factors);
     data.ngramTables.push(packNgrams(selectNgrams(distributions, new LanguageModel(data), limit)));
   });
   return data;
@@ -107,6 +113,15 @@ function createDistribution(context: string, idByWord: Counts): Distribution | n
   const contextIds = context.split(' ').map((word) => idByWord.get(word));
   if (!contextIds.every((wordId) => wordId !== undefined)) return null;
   return { contextIds, contextFrequency: 0, totalWeight: 0, weightByWordId: new Map() };
+}
+
+/** Multiplies each word's weight by its factor, then restores the sum of the weights. */
+function scaleWeights(weightByWordId: Map<number, number>, factors: readonly number[]): void {
+  const entries = [...weightByWordId];
+  const scale =
+    sumValues(weightByWordId.values()) /
+    sumValues(entries.map(([wordId, weight]) => weight * factors[wordId]));
+  for (const [wordId, weight] of entries) weightByWordId.set(wordId, weight * factors[wordId] * scale);
 }
 
 /** Keeps the `limit` n-grams that add the most likelihood to `lowerOrderModel`. */

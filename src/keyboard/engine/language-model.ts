@@ -53,6 +53,11 @@ export class LanguageModel {
     return this.findContextByIds(previousWords.map((word) => this.findWordId(word)));
   }
 
+  /** Returns the context after `wordIds` at an unknown position in a sentence. */
+  findPhraseContext(wordIds: readonly number[]): WordContext {
+    return this.findContextByIds([UNKNOWN_WORD_ID, ...wordIds]);
+  }
+
   findContextByIds(previousWordIds: readonly number[]): WordContext {
     const sentenceStartId = this.words.rowCount;
     const wordIds = [sentenceStartId, ...previousWordIds];

@@ -14,7 +14,6 @@ export function joinRows(rows: readonly string[]): string {
 /** Sorted rows kept in one string, which takes about a tenth of the memory of a Map. */
 export class SortedStringTable {
   readonly rowCount: number;
-  private readonly allRows: RowRange;
   private readonly text: string;
   private readonly rowOffsets: Uint32Array;
 
@@ -26,7 +25,6 @@ export class SortedStringTable {
     this.text = text;
     this.rowOffsets = new Uint32Array(rowOffsets);
     this.rowCount = rowOffsets.length - 1;
-    this.allRows = { start: 0, end: this.rowCount };
   }
 
   getRow(rowIndex: number): string {
@@ -39,15 +37,15 @@ export class SortedStringTable {
   }
 
   /** Returns the index of `row`, or -1. */
-  findRow(row: string, range: RowRange = this.allRows): number {
-    const rowIndex = this.findFirstRowFrom(row, range);
-    return rowIndex < range.end && this.getRow(rowIndex) === row ? rowIndex : -1;
+  findRow(row: string): number {
+    const rowIndex = this.findFirstRowFrom(row);
+    return rowIndex < this.rowCount && this.getRow(rowIndex) === row ? rowIndex : -1;
   }
 
-  findPrefixRange(prefix: string, range: RowRange = this.allRows): RowRange {
+  findPrefixRange(prefix: string): RowRange {
     return {
-      start: this.findFirstRowFrom(prefix, range),
-      end: this.findFirstRowFrom(`${prefix}\uFFFF`, range),
+      start: this.findFirstRowFrom(prefix),
+      end: this.findFirstRowFrom(`${prefix}\uFFFF`),
     };
   }
 
@@ -70,8 +68,10 @@ export class SortedStringTable {
     return start;
   }
 
-  private findFirstRowFrom(key: string, { start, end }: RowRange): number {
+  private findFirstRowFrom(key: string): number {
     const { text, rowOffsets } = this;
+    let start = 0;
+    let end = this.rowCount;
     while (start < end) {
       const middle = (start + end) >> 1;
       if (text.slice(rowOffsets[middle], rowOffsets[middle + 1] - 1) < key) start = middle + 1;

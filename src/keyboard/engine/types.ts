@@ -24,6 +24,16 @@ export type PhraseMatch = {
   text: string;
 };
 
+export type RevisionQuery = {
+  /** Up to two words before the committed one, nearest last. */
+  previousWords: readonly string[];
+  /** The letters of the committed word, and the text that they produced. */
+  typedWord: string;
+  text: string;
+  /** The letters of the word after it. */
+  nextTypedWord: string;
+};
+
 /** Every method returns candidates in rank order. */
 export interface UrduEngine {
   /** Returns at least one candidate for any 1–24 Latin letters. The first covers the whole token. */
@@ -34,6 +44,8 @@ export interface UrduEngine {
   predictNextWords(query: PredictionQuery): Candidate[];
   /** Finds the longest run at the end of `romanTokens` that Urdu writes as one phrase or word. */
   findPhrase(romanTokens: readonly string[]): PhraseMatch | null;
+  /** Returns another reading of a committed word if the next word clearly calls for it, or else null. */
+  reviseWord(query: RevisionQuery): string | null;
 }
 
 export type EnglishSuggestions = {

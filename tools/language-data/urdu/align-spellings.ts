@@ -9,13 +9,15 @@ const TWO_LETTER_WEIGHT = 0.1;
 const MIN_PAIR_COUNT = 4;
 
 /** A spelling as one pair for each Roman letter: that letter, then the 0–2 Urdu letters it stands for. */
-export type Alignment = { pairs: string[]; count: number };
+export type Alignment = string[];
+
+type WordPair = Pick<Spelling, 'roman' | 'urdu'>;
 
 /** Every possible alignment. A node is a position in both words; edges are in topological order. */
 type Lattice = { nodeCount: number; sources: Uint16Array; targets: Uint16Array; pairIds: Uint16Array };
 
 /** Learns pair probabilities by expectation maximization, and returns each spelling's likeliest alignment. */
-export function alignSpellings(spellings: readonly Spelling[]): Alignment[] {
+export function alignSpellings(spellings: readonly WordPair[]): Alignment[] {
   const idByPair = new Map<string, number>();
   const lattices = spellings.map((spelling) => buildLattice(spelling, idByPair));
   const pairs = [...idByPair.keys()];
@@ -29,9 +31,9 @@ export function alignSpellings(spellings: readonly Spelling[]): Alignment[] {
 
   const keptCounts = pairCounts.map((count) => (count < MIN_PAIR_COUNT ? 0 : count));
   const weights = getPairWeights(pairs, keptCounts);
-  return lattices.flatMap((lattice, index) => {
+  return lattices.flatMap((lattice) => {
     const pairIds = findBestPath(lattice, weights);
-    return pairIds ? [{ pairs: pairIds.map((pairId) => pairs[pairId]), count: spellings[index].count }] : [];
+    return pairIds ? [pairIds.map((pairId) => pairs[pairId])] : [];
   });
 }
 
@@ -43,7 +45,7 @@ function getPairWeights(pairs: readonly string[], pairCounts: Float64Array): Flo
   );
 }
 
-function buildLattice({ roman, urdu }: Spelling, idByPair: Map<string, number>): Lattice {
+function buildLattice({ roman, urdu }: WordPair, idByPair: Map<string, number>): Lattice {
   const rowLength = urdu.length + 1;
   const sources: number[] = [];
   const targets: number[] = [];

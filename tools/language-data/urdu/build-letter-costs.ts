@@ -1,7 +1,7 @@
 import { packIntegers, type PackedIntegers } from '@/keyboard/engine/packed-integers';
 import type { SortedStringTable } from '@/keyboard/engine/sorted-string-table';
 import { LETTER_COST_STEP } from '@/keyboard/engine/urdu/data';
-import { PairModel, type PairModelData, type Transition } from '@/keyboard/engine/urdu/pair-model';
+import { PairModel, WORD_END, type PairModelData, type Transition } from '@/keyboard/engine/urdu/pair-model';
 import { addCount, sumValues } from '../counts';
 
 /** A state is dropped if it holds less than this share of its frontier's probability. */
@@ -84,7 +84,7 @@ class SpellingSummer {
   private findTransitions(state: number, urduLetters: string): Transition[] {
     if (!this.transitionCache.has(urduLetters)) {
       const romanLetters = this.pairs
-        .filter((pair) => pair && pair.slice(1) === urduLetters)
+        .filter((pair) => pair !== WORD_END && pair.slice(1) === urduLetters)
         .map(([letter]) => letter);
       this.transitionCache.set(urduLetters, { romanLetters, byState: new Map() });
     }

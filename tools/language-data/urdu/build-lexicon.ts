@@ -4,18 +4,22 @@ import { packProbabilities } from '@/keyboard/engine/packed-probabilities';
 import { joinRows } from '@/keyboard/engine/sorted-string-table';
 import type { LexiconData } from '@/keyboard/engine/urdu/lexicon';
 import { addCount, selectTopKeys, sumValues, type Counts } from '../counts';
-import type { SpellingSources } from './spellings';
+import type { Spelling, SpellingSources } from './spellings';
 
 /** Each kind of evidence, in occurrences of running text. */
-export const EVIDENCE = {
+const EVIDENCE = {
   /** A table row is worth this, plus `labelCountPerUse` for each use of its token in comments. */
-  labelCount: 2,
+  labelCount: 1.5,
   labelCountPerUse: 0.3,
 };
 const MAX_READING_COUNT = 5;
+/** A reading with a lower share of its token's count is noise. */
+const MIN_READING_SHARE = 0.004;
+
+export type LexiconSources = SpellingSources & { pronounced: Spelling[] };
 
 /** Merges labels and counted spellings into P(urdu | roman) for each known token. */
-export function buildLexicon(sources: SpellingSources, languageModel: LanguageModel): LexiconData {
+export function buildLexicon(sources: LexiconSources, languageModel: LanguageModel): LexiconData {
   const countsByToken = countReadings(sources);
   const tokens = [...countsByToken.keys()].sort();
   const tokenCounts = tokens.map((token) => sumValues(countsByToken.get(token)!.values()));
@@ -24,7 +28,9 @@ export function buildLexicon(sources: SpellingSources, languageModel: LanguageMo
   const offsets = [0];
   const readings = tokens.flatMap((token, tokenIndex) => {
     const counts = countsByToken.get(token)!;
-    const texts = selectTopKeys(counts, MAX_READING_COUNT);
+    const texts = selectTopKeys(counts, MAX_READING_COUNT).filter(
+      (text) => counts.get(text)! >= MIN_READING_SHARE * tokenCounts[tokenIndex],
+    );
     offsets.push(offsets[tokenIndex] + texts.length);
     return texts.map((text) => ({ text, probability: counts.get(text)! / tokenCounts[tokenIndex] }));
   });
@@ -45,14 +51,13 @@ export function buildLexicon(sources: SpellingSources, languageModel: LanguageMo
   };
 }
 
-function countReadings({ labelled, runningText, tokenCounts }: SpellingSources): Map<string, Counts> {
-  const weightedLabels = labelled.map(({ roman, urdu, count }) => ({
-    roman,
-    urdu,
-    count: count * (EVIDENCE.labelCount + EVIDENCE.labelCountPerUse * (tokenCounts.get(roman) ?? 0)),
-  }));
+function countReadings(sources: LexiconSources): Map<string, Counts> {
+  const labelled = sources.labelled.map(({ roman, urdu, count }) => {
+    const useCount = sources.tokenCounts.get(roman) ?? 0;
+    return { roman, urdu, count: count * (EVIDENCE.labelCount + EVIDENCE.labelCountPerUse * useCount) };
+  });
   const countsByToken = new Map<string, Counts>();
-  for (const { roman, urdu, count } of [...weightedLabels, ...runningText]) {
+  for (const { roman, urdu, count } of [...labelled, ...sources.runningText, ...sources.pronounced]) {
     if (roman.includes(' ')) continue;
     if (!countsByToken.has(roman)) countsByToken.set(roman, new Map());
     addCount(countsByToken.get(roman)!, urdu, count);

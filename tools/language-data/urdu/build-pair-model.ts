@@ -1,21 +1,19 @@
 import { packIntegers } from '@/keyboard/engine/packed-integers';
 import { packProbabilities } from '@/keyboard/engine/packed-probabilities';
-import type { PairModelData } from '@/keyboard/engine/urdu/pair-model';
+import { WORD_END, type PairModelData } from '@/keyboard/engine/urdu/pair-model';
 import { selectTopKeys, sumValues, type Counts } from '../counts';
 import type { Alignment } from './align-spellings';
 import { BOUNDARY, KneserNeyModel } from './kneser-ney';
 
-export const PAIR_MODEL_OPTIONS = { order: 5, discounts: [0.96, 1.85, 2.6, 3.2, 3.7], ngramLimit: 80_000 };
+/** The discounts are high because the several spellings of one word are not independent observations. */
+const PAIR_MODEL_OPTIONS = { order: 5, discounts: [0.96, 1.85, 2.6, 3.2, 3.7], ngramLimit: 110_000 };
 
 /** Estimates an n-gram model over character pairs and packs it as an automaton with backoff links. */
 export function buildPairModel(alignments: readonly Alignment[]): PairModelData {
-  // The empty pair is the word boundary. Its id is 0, the code of `BOUNDARY`.
-  const pairs = [...new Set(['', ...alignments.flatMap((alignment) => alignment.pairs)])].sort();
+  // `WORD_END` sorts first, so its id is 0, the code of `BOUNDARY`.
+  const pairs = [...new Set([WORD_END, ...alignments.flat()])].sort();
   const symbolByPair = new Map(pairs.map((pair, pairId) => [pair, String.fromCharCode(pairId)]));
-  const sequences = alignments.map((alignment) => ({
-    symbols: alignment.pairs.map((pair) => symbolByPair.get(pair)).join(''),
-    count: alignment.count,
-  }));
+  const sequences = alignments.map((alignment) => alignment.map((pair) => symbolByPair.get(pair)).join(''));
   const model = new KneserNeyModel(sequences, PAIR_MODEL_OPTIONS);
 
   const ngramsByContext = groupByContext(selectNgrams(model));
@@ -33,6 +31,7 @@ export function buildPairModel(alignments: readonly Alignment[]): PairModelData 
     backoffStates: packIntegers(contexts.map((context) => findState(context.slice(1)))),
     backoffWeights: packProbabilities(groups.map((ngrams) => getBackoffWeight(ngrams, model))),
     offsets: packIntegers(offsets),
+    romanLetters: arcs.map(({ pairId }) => pairs[pairId][0]).join(''),
     pairIds: packIntegers(arcs.map(({ pairId }) => pairId)),
     probabilities: packProbabilities(arcs.map(({ probability }) => probability)),
     nextStates: packIntegers(arcs.map(({ ngram }) => findState(ngram))),
@@ -70,7 +69,7 @@ type Arc = { ngram: string; pairId: number; probability: number };
 
 /** Orders one state's arcs by Roman letter, then likeliest first. */
 function sortArcs(ngrams: readonly string[], model: KneserNeyModel, pairs: readonly string[]): Arc[] {
-  const getLetterCode = ({ pairId }: Arc): number => pairs[pairId].codePointAt(0) ?? 0;
+  const getLetterCode = ({ pairId }: Arc): number => pairs[pairId].charCodeAt(0);
   return ngrams
     .map((ngram) => ({
       ngram,

@@ -5,10 +5,11 @@ import { readLines, readRows, readTable } from '../source-files';
 import { tokenizeSentences, tokenizeUrdu } from './tokenize';
 
 /** Each source's share of the language model. Conversational text counts far above its size. */
-export const CORPUS_WEIGHTS = {
-  wikipedia: 0.25,
-  makhzan: 0.15,
-  leipzig: 0.12,
+const CORPUS_WEIGHTS = {
+  wikipedia: 0.27,
+  romanizedWikipedia: 0.03,
+  makhzan: 0.12,
+  leipzig: 0.1,
   commonVoice: 0.18,
   massive: 0.04,
   tatoeba: 0.04,
@@ -30,8 +31,12 @@ export function readCorpusSources(sourceDirectory: string): CorpusSource[] {
   const readSentences = (fileName: string): string[][] => parseSentences(readRows(getPath(fileName)));
   const readCounts = (fileName: string): CountedWords[] => readLines(getPath(fileName)).map(parseCount);
   const leipzigBigrams = readCounts('leipzig-bigrams.txt');
+  const romanizedText = readRows(path.join(sourceDirectory, 'transliteration', 'dakshina-tokens-train.tsv'))
+    .map(([urdu]) => (urdu === '</s>' ? '۔' : urdu))
+    .join(' ');
 
   return [
+    { weight: CORPUS_WEIGHTS.romanizedWikipedia, sentences: tokenizeSentences(romanizedText) },
     { weight: CORPUS_WEIGHTS.wikipedia, sentences: readSentences('wikipedia-sentences.txt.gz') },
     { weight: CORPUS_WEIGHTS.commonVoice, sentences: readSentences('common-voice-sentences.txt') },
     { weight: CORPUS_WEIGHTS.massive, sentences: readSentences('massive-sentences.txt') },
@@ -51,8 +56,8 @@ export function readCorpusSources(sourceDirectory: string): CorpusSource[] {
 }
 
 /** Returns the words of the UrduHack lists, which have no counts. */
-export function readListedWords(sourceDirectory: string, listNames: readonly string[]): string[] {
-  return listNames
+export function readListedWords(sourceDirectory: string): string[] {
+  return ['words', 'persons', 'locations']
     .flatMap((listName) => readLines(path.join(sourceDirectory, 'urdu', `urduhack-${listName}.txt`)))
     .flatMap(tokenizeUrdu);
 }

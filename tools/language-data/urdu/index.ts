@@ -5,10 +5,10 @@ import type { UrduData } from '@/keyboard/engine/urdu/data';
 import { buildLanguageModel } from '../build-language-model';
 import { addCount, type Counts } from '../counts';
 import { readTable } from '../source-files';
-import { alignSpellings } from './align-spellings';
 import { buildLetterCosts } from './build-letter-costs';
 import { buildLexicon } from './build-lexicon';
 import { buildPairModel } from './build-pair-model';
+import { createChatAdaptation } from './chat-adaptation';
 import {
   countCorpus,
   readCorpusSources,
@@ -16,11 +16,14 @@ import {
   type CorpusSource,
   type RewriteWord,
 } from './corpora';
-import { mergeSpellings, readSpellingSources, type Spelling, type SpellingSources } from './spellings';
+import { findPronouncedLoanwords } from './pronounced-loanwords';
+import { readSpellingSources, type Spelling, type SpellingSources } from './spellings';
 import { Standardizer } from './standardizer';
+import { alignTrainingSpellings, removeMisalignedSpellings } from './training-spellings';
 import { selectVocabulary } from './vocabulary';
 
-export const NGRAM_LIMITS = [330_000, 130_000];
+/** Bigrams and trigrams, sized so that all language files together stay under 10 MB. */
+const NGRAM_LIMITS = [350_000, 170_000];
 
 export function buildUrduData(sourceDirectory: string): UrduData {
   const corpusSources = readCorpusSources(sourceDirectory);
@@ -33,14 +36,18 @@ export function buildUrduData(sourceDirectory: string): UrduData {
     standardizeWord,
   );
   const languageModel = new LanguageModel(languageModelData);
-  const pairModel = buildPairModel(alignSpellings(listTrainingSpellings(spellings)));
+  const alignments = alignTrainingSpellings(spellings);
+  const pairModel = buildPairModel(alignments);
+  const runningText = removeMisalignedSpellings(spellings.runningText, alignments);
+  const pronounced = findPronouncedLoanwords(sourceDirectory, languageModel.words);
 
   return {
     languageModel: languageModelData,
     letterCosts: buildLetterCosts(pairModel, languageModel.words),
     pairModel,
-    lexicon: buildLexicon(spellings, languageModel),
+    lexicon: buildLexicon({ ...spellings, runningText, pronounced }, languageModel),
     phrases: joinRows(spellings.phrases.map(({ roman, urdu }) => `${roman}\t${urdu}`).sort()),
+    izafatWords: joinRows(readTable('izafat-words.txt').flat().sort()),
   };
 }
 
@@ -48,17 +55,15 @@ function listWords(spellings: readonly Spelling[]): string[] {
   return spellings.flatMap(({ urdu }) => urdu.split(' '));
 }
 
-export function createStandardizer(
-  sourceDirectory: string,
-  corpusSources: readonly CorpusSource[],
-): Standardizer {
+function createStandardizer(sourceDirectory: string, corpusSources: readonly CorpusSource[]): Standardizer {
   const markedWordCounts: Counts = new Map();
   const textCounts: Counts = new Map();
   for (const source of corpusSources) {
     const [wordCounts, bigramCounts] = countCorpus(source, (word) => [word], 2).countsByOrder;
     for (const [word, count] of wordCounts) addCount(markedWordCounts, word, count);
-    for (const [text, count] of [...wordCounts, ...bigramCounts])
+    for (const [text, count] of [...wordCounts, ...bigramCounts]) {
       addCount(textCounts, removeDiacritics(text), count);
+    }
   }
   const { labelled, phrases } = readSpellingSources(sourceDirectory, (word) => [removeDiacritics(word)]);
   return new Standardizer({
@@ -71,27 +76,26 @@ export function createStandardizer(
   });
 }
 
-export function buildUrduLanguageModel(
+function buildUrduLanguageModel(
   sourceDirectory: string,
   corpusSources: readonly CorpusSource[],
-  { labelled, runningText, phrases }: SpellingSources,
+  spellings: SpellingSources,
   standardizeWord: RewriteWord,
 ): LanguageModelData {
   const corpora = corpusSources.map((source) => countCorpus(source, standardizeWord, 3));
   const wordFrequencies = selectVocabulary({
     corpora,
-    listedWords: new Set(
-      readListedWords(sourceDirectory, ['words', 'persons', 'locations']).flatMap(standardizeWord),
+    listedWords: new Set(readListedWords(sourceDirectory).flatMap(standardizeWord)),
+    requiredWords: new Set(
+      listWords([...spellings.labelled, ...spellings.runningText, ...spellings.phrases]),
     ),
-    requiredWords: new Set(listWords([...labelled, ...runningText, ...phrases])),
   });
-  const offensiveWords = new Set(readTable('offensive-urdu-words.txt').map(([word]) => word));
-  return buildLanguageModel({ wordFrequencies, corpora, ngramLimits: NGRAM_LIMITS, offensiveWords });
-}
-
-/** Returns each distinct one-word spelling once, so that the pair model learns from types, not tokens. */
-export function listTrainingSpellings({ elicited, runningText, labelled }: SpellingSources): Spelling[] {
-  return mergeSpellings([...elicited, ...runningText, ...labelled], (word) => [word])
-    .filter(({ roman, urdu }) => !roman.includes(' ') && !urdu.includes(' '))
-    .map((spelling) => ({ ...spelling, count: 1 }));
+  const offensiveWords = new Set(readTable('offensive-urdu-words.txt').flat());
+  return buildLanguageModel({
+    wordFrequencies,
+    corpora,
+    ngramLimits: NGRAM_LIMITS,
+    offensiveWords,
+    getWordFactor: createChatAdaptation(spellings, wordFrequencies),
+  });
 }

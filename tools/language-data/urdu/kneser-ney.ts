@@ -4,12 +4,9 @@ import { addCount, type Counts } from '../counts';
 export const BOUNDARY = '\0';
 const UNSEEN_SYMBOL_PROBABILITY = 0.001;
 
-/** A string with one code unit for each symbol. */
-export type CountedSequence = { symbols: string; count: number };
-
 export type KneserNeyOptions = {
   order: number;
-  /** What an n-gram with a count of 1, 2, and 3 or more gives up to the lower orders. */
+  /** What an n-gram with a count of 1, 2 and so on gives up to the lower orders. The last one repeats. */
   discounts: readonly number[];
 };
 
@@ -22,21 +19,22 @@ export class KneserNeyModel {
   private readonly contextCounts: Counts = new Map();
   private readonly contextDiscounts: Counts = new Map();
 
-  constructor(sequences: readonly CountedSequence[], { order, discounts }: KneserNeyOptions) {
+  /** Each sequence has one code unit for each symbol. */
+  constructor(sequences: readonly string[], { order, discounts }: KneserNeyOptions) {
     this.order = order;
     // The longest n-gram at each position counts occurrences; a shorter one counts distinct predecessors.
     const counts: Counts = new Map();
-    for (const { symbols, count } of sequences) {
+    for (const symbols of sequences) {
       for (const longestNgram of this.listNgrams(symbols)) {
-        addCount(counts, longestNgram, count);
+        addCount(counts, longestNgram);
         for (let ngram = longestNgram; ngram !== ''; ngram = ngram.slice(1)) {
           if (ngram.length > 1 && !this.ngramCounts.has(ngram)) addCount(counts, ngram.slice(1));
-          addCount(this.ngramCounts, ngram, count);
+          addCount(this.ngramCounts, ngram);
         }
       }
     }
     for (const [ngram, count] of counts) {
-      const discount = discounts[Math.min(Math.ceil(count), discounts.length) - 1] * Math.min(count, 1);
+      const discount = discounts[Math.min(count, discounts.length) - 1];
       this.discountedCounts.set(ngram, count - discount);
       addCount(this.contextCounts, ngram.slice(0, -1), count);
       addCount(this.contextDiscounts, ngram.slice(0, -1), discount);
@@ -53,10 +51,6 @@ export class KneserNeyModel {
 
   getBackoffWeight(context: string): number {
     return (this.contextDiscounts.get(context) ?? 1) / (this.contextCounts.get(context) ?? 1);
-  }
-
-  getSequenceLogProbability(symbols: string): number {
-    return this.listNgrams(symbols).reduce((sum, ngram) => sum + Math.log(this.getProbability(ngram)), 0);
   }
 
   /** Returns the longest n-gram that ends at each symbol and at the final boundary. */

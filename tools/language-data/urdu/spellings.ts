@@ -31,22 +31,26 @@ export function readSpellingSources(sourceDirectory: string, rewriteWord: Rewrit
       readSource(fileName).map(([urdu, roman, count = '1']) => ({ roman, urdu, count: Number(count) })),
       rewriteWord,
     );
-  const readLabels = (fileNames: string[]): Spelling[] =>
-    mergeSpellings(fileNames.flatMap(readTable).flatMap(parseTableRow), rewriteWord);
 
   return {
     elicited: readDakshina('dakshina-words-train.tsv'),
     runningText: readDakshina('dakshina-tokens-train.tsv'),
-    labelled: readLabels(['chat-spellings.tsv', 'loanwords.tsv', 'names.tsv']),
-    phrases: readLabels(['phrases.tsv']),
+    labelled: mergeSpellings(readLabels(['chat-spellings.tsv', 'loanwords.tsv', 'names.tsv']), rewriteWord),
+    phrases: mergeSpellings(readLabels(['phrases.tsv']), rewriteWord),
     tokenCounts: new Map(
       readSource('roman-token-counts.tsv').map(([roman, count]) => [roman, Number(count)]),
     ),
   };
 }
 
-function parseTableRow([roman, ...readings]: string[]): Spelling[] {
-  return readings.map((urdu, rank) => ({ roman, urdu, count: READING_DECAY ** rank }));
+/** Where several tables have a token, the later ones' readings rank one step lower. */
+function readLabels(fileNames: readonly string[]): Spelling[] {
+  const seenTokens = new Set<string>();
+  return fileNames.flatMap(readTable).flatMap(([roman, ...readings]) => {
+    const firstRank = seenTokens.has(roman) ? 1 : 0;
+    seenTokens.add(roman);
+    return readings.map((urdu, index) => ({ roman, urdu, count: READING_DECAY ** (firstRank + index) }));
+  });
 }
 
 /** Normalizes both sides, drops spellings with digits or foreign words, and sums the counts of equal ones. */

@@ -2,13 +2,15 @@ import { mixWordFrequencies, type Corpus } from '../build-language-model';
 import { addCount, selectTopKeys, type Counts } from '../counts';
 import { FOREIGN_WORD } from './tokenize';
 
-export const VOCABULARY_OPTIONS = {
-  wordCount: 100_000,
+const VOCABULARY_OPTIONS = {
+  wordCount: 115_000,
+  /** Taken from every count: a single occurrence overstates a word's frequency, most of all in a small corpus. */
+  discount: 0.8,
   /** Scales a word that only one corpus and no list has, since many of those are typos. */
   unconfirmedFactor: 0.5,
   /** The frequency added for being in a word list, and for being a reading in the lexicon. */
-  listedFrequency: 1e-8,
-  requiredFrequency: 2e-7,
+  listedFrequency: 4e-9,
+  requiredFrequency: 1e-7,
 };
 
 export type VocabularySource = {
@@ -20,8 +22,8 @@ export type VocabularySource = {
 
 /** Returns the words to ship, with their frequencies. */
 export function selectVocabulary({ corpora, listedWords, requiredWords }: VocabularySource): Counts {
-  const { wordCount, unconfirmedFactor, listedFrequency, requiredFrequency } = VOCABULARY_OPTIONS;
-  const frequencies = mixWordFrequencies(corpora);
+  const { wordCount, discount, unconfirmedFactor, listedFrequency, requiredFrequency } = VOCABULARY_OPTIONS;
+  const frequencies = mixWordFrequencies(corpora, discount);
   frequencies.delete(FOREIGN_WORD);
   for (const [word, frequency] of frequencies) {
     const corpusCount = corpora.filter(({ countsByOrder }) => countsByOrder[0].has(word)).length;

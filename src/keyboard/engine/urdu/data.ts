@@ -15,4 +15,6 @@ export type UrduData = {
   lexicon: LexiconData;
   /** A sorted string table whose rows are Roman tokens joined with spaces, a tab, and the Urdu text. */
   phrases: string;
+  /** A sorted string table of the frequent words that often start an izafat. */
+  izafatWords: string;
 };

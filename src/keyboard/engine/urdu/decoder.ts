@@ -55,14 +55,14 @@ export class Decoder {
         if (hypothesis.priority + transition.logProbability < minPriority) continue;
         const extension = this.extendHypothesis(hypothesis, transition);
         if (extension.priority < minPriority) continue;
-        extensions.push(extension);
-        minPriority = Math.max(minPriority, extension.priority - BEAM.maxGap);
+        insertByPriority(extensions, extension);
+        const lastPriority = extensions[BEAM.width - 1]?.priority ?? -Infinity;
+        minPriority = Math.max(lastPriority, extensions[0].priority - BEAM.maxGap);
       }
     }
-    return extensions
-      .filter(({ priority }) => priority >= minPriority)
-      .sort((first, second) => second.priority - first.priority)
-      .slice(0, BEAM.width);
+    const survivors = extensions.filter(({ priority }) => priority >= minPriority);
+    const startsWord = survivors.some(({ startWordId, endWordId }) => startWordId < endWordId);
+    return survivors.slice(0, startsWord ? BEAM.width : BEAM.unknownPrefixWidth);
   }
 
   private extendHypothesis(hypothesis: Hypothesis, transition: Transition): Hypothesis {
@@ -97,4 +97,13 @@ export class Decoder {
     }
     return [...wordByText.values()];
   }
+}
+
+/** Keeps `hypotheses` sorted, highest priority first. */
+function insertByPriority(hypotheses: Hypothesis[], hypothesis: Hypothesis): void {
+  let index = hypotheses.length;
+  for (; index > 0 && hypotheses[index - 1].priority < hypothesis.priority; index--) {
+    hypotheses[index] = hypotheses[index - 1];
+  }
+  hypotheses[index] = hypothesis;
 }

@@ -3,40 +3,14 @@ import { UNKNOWN_WORD_ID } from '../language-model';
 import { readInteger } from '../packed-integers';
 import { LETTER_COST_STEP } from './data';
 import type { UrduModels } from './models';
+import { LETTER_NAMES, SUFFIX_WORDS } from './spelling-tables';
 import { GUESS } from './weights';
 
 const MIN_SPLIT_PART_LENGTH = 2;
 const MIN_TYPO_TOKEN_LENGTH = 3;
+const MAX_TYPO_TOKEN_LENGTH = 14;
 const MAX_ABBREVIATION_LENGTH = 5;
 const COMPLETION_COUNT = 3;
-const LETTER_NAMES: Record<string, string> = {
-  a: 'اے',
-  b: 'بی',
-  c: 'سی',
-  d: 'ڈی',
-  e: 'ای',
-  f: 'ایف',
-  g: 'جی',
-  h: 'ایچ',
-  i: 'آئی',
-  j: 'جے',
-  k: 'کے',
-  l: 'ایل',
-  m: 'ایم',
-  n: 'این',
-  o: 'او',
-  p: 'پی',
-  q: 'کیو',
-  r: 'آر',
-  s: 'ایس',
-  t: 'ٹی',
-  u: 'یو',
-  v: 'وی',
-  w: 'ڈبلیو',
-  x: 'ایکس',
-  y: 'وائی',
-  z: 'زیڈ',
-};
 
 export type GuessKind = 'spelling' | 'correction' | 'completion';
 
@@ -58,8 +32,9 @@ function decodeWords({ decoder, languageModel, letterCosts }: UrduModels, token:
     const wordScore =
       wordId === UNKNOWN_WORD_ID
         ? -GUESS.unknownWordPenalty
-        : GUESS.letterCostWeight * LETTER_COST_STEP * readInteger(letterCosts, wordId) +
-          GUESS.frequencyWeight * languageModel.getLogProbability(wordId);
+        : LETTER_COST_STEP * readInteger(letterCosts, wordId) +
+          GUESS.frequencyWeight * languageModel.getLogProbability(wordId) -
+          GUESS.wordPenalty;
     return { text, wordIds: [wordId], kind: 'spelling', score: logProbability + wordScore };
   });
 }
@@ -68,19 +43,21 @@ function decodeWords({ decoder, languageModel, letterCosts }: UrduModels, token:
 function findSplits({ lexicon, languageModel }: UrduModels, token: string): Guess[] {
   const guesses: Guess[] = [];
   for (let index = MIN_SPLIT_PART_LENGTH; index <= token.length - MIN_SPLIT_PART_LENGTH; index++) {
-    const heads = lexicon.findReadings(token.slice(0, index));
-    const tails = heads.length > 0 ? lexicon.findReadings(token.slice(index)) : [];
-    if (tails.length === 0) continue;
-    for (const head of heads) {
-      const context = languageModel.findContextByIds([UNKNOWN_WORD_ID, ...head.wordIds]);
+    const headToken = token.slice(0, index);
+    const tailToken = token.slice(index);
+    if (!lexicon.isCommonToken(headToken) || !lexicon.isCommonToken(tailToken)) continue;
+    const tails = lexicon.findReadings(tailToken);
+    for (const head of lexicon.findReadings(headToken)) {
+      const context = languageModel.findPhraseContext(head.wordIds);
       for (const tail of tails) {
         if (!languageModel.hasBigram(tail.wordIds[0], context)) continue;
         const gain = languageModel.getContextGain(tail.wordIds[0], context);
+        const penalty = SUFFIX_WORDS.has(tail.text) ? 0 : GUESS.splitPenalty;
         guesses.push({
           text: `${head.text} ${tail.text}`,
           wordIds: [...head.wordIds, ...tail.wordIds],
           kind: 'spelling',
-          score: Math.log(head.probability * tail.probability) + gain - GUESS.splitPenalty,
+          score: Math.log(head.probability * tail.probability) + gain - penalty,
         });
       }
     }
@@ -99,36 +76,31 @@ function spellAbbreviation({ languageModel }: UrduModels, token: string): Guess[
 
 /** Reads `token` as a common token with one key missed for its neighbour: `shukrua` → شکریہ. */
 function findCorrections(models: UrduModels, token: string): Guess[] {
-  if (token.length < MIN_TYPO_TOKEN_LENGTH) return [];
-  const { tokens } = models.lexicon;
-  const tokenIds: number[] = [];
-  let range = { start: 0, end: tokens.rowCount };
-  for (let column = 0; column < token.length && range.start < range.end; column++) {
-    const suffix = token.slice(column + 1);
-    for (const letter of getAdjacentKeys(token[column])) {
-      const tokenId = tokens.findRow(token.slice(0, column) + letter + suffix, range);
-      if (tokenId >= 0) tokenIds.push(tokenId);
-    }
-    range = tokens.findPrefixRange(token.slice(0, column + 1), range);
+  if (token.length < MIN_TYPO_TOKEN_LENGTH || token.length > MAX_TYPO_TOKEN_LENGTH) return [];
+  const variants: string[] = [];
+  for (let index = 0; index < token.length; index++) {
+    const prefix = token.slice(0, index);
+    const suffix = token.slice(index + 1);
+    for (const letter of getAdjacentKeys(token[index])) variants.push(prefix + letter + suffix);
   }
-  return readCommonTokens(models, tokenIds, 'correction', GUESS.typoPenalty);
+  return readCommonTokens(models, variants, 'correction', GUESS.typoPenalty);
 }
 
 function findCompletions(models: UrduModels, token: string): Guess[] {
-  const tokenIds = models.lexicon.findLongerTokenIds(token, COMPLETION_COUNT);
-  return readCommonTokens(models, tokenIds, 'completion', GUESS.completionPenalty);
+  const longerTokens = models.lexicon.findLongerTokens(token, COMPLETION_COUNT);
+  return readCommonTokens(models, longerTokens, 'completion', GUESS.completionPenalty);
 }
 
 function readCommonTokens(
   { lexicon }: UrduModels,
-  tokenIds: number[],
+  tokens: string[],
   kind: GuessKind,
   penalty: number,
 ): Guess[] {
-  return tokenIds
-    .filter((tokenId) => lexicon.getTokenLogProbability(tokenId) >= GUESS.minCommonTokenLogProbability)
-    .map((tokenId) => {
-      const [{ text, wordIds, probability }] = lexicon.getReadings(tokenId);
+  return tokens
+    .filter((token) => lexicon.isCommonToken(token))
+    .map((token) => {
+      const [{ text, wordIds, probability }] = lexicon.findReadings(token);
       return { text, wordIds, kind, score: Math.log(probability) - penalty };
     });
 }

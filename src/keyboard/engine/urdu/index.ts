@@ -5,15 +5,18 @@ import type {
   PhraseMatch,
   PredictionQuery,
   ReadLanguageFile,
+  RevisionQuery,
   UrduEngine,
   WordQuery,
 } from '../types';
 import { predictWords } from '../word-prediction';
+import { findRevision } from './context-scoring';
 import type { UrduData } from './data';
 import { loadModels, type UrduModels } from './models';
 import { PhraseMatcher } from './phrases';
 import { rankCandidates } from './ranking';
 import { TokenReader } from './token-reader';
+import { CONTEXT } from './weights';
 
 const LEARNED_COMPLETION_COUNT = 1;
 
@@ -50,10 +53,9 @@ class StatisticalUrduEngine implements UrduEngine {
   }
 
   completeWord({ typedWord, previousWords, limit }: WordQuery): Candidate[] {
-    const learnedNextWords = previousWords
-      .slice(-1)
-      .flatMap((word) => this.vocabulary.findNextWords(word))
-      .filter(({ nextWord }) => containsUrduLetter(nextWord));
+    const previousWord = previousWords.at(-1);
+    const nextWords = previousWord ? this.vocabulary.findNextWords(previousWord) : [];
+    const learnedNextWords = nextWords.filter(({ nextWord }) => containsUrduLetter(nextWord));
     return predictWords(this.models.languageModel, {
       prefix: typedWord,
       previousWords,
@@ -68,6 +70,19 @@ class StatisticalUrduEngine implements UrduEngine {
 
   findPhrase(romanTokens: readonly string[]): PhraseMatch | null {
     return this.phraseMatcher.findPhrase(romanTokens);
+  }
+
+  reviseWord({ previousWords, typedWord, text, nextTypedWord }: RevisionQuery): string | null {
+    const [token, nextToken] = [typedWord.toLowerCase(), nextTypedWord.toLowerCase()];
+    const matches = this.tokenReader
+      .readWholeToken(token)
+      .filter(({ probability }) => probability >= CONTEXT.minRevisionProbability);
+    const nextMatches = this.tokenReader.readWholeToken(nextToken).filter(({ kind }) => kind === 'known');
+    if (matches.length < 2 || nextMatches.length === 0) return null;
+
+    const revision = findRevision(this.models.languageModel, { previousWords, text, matches, nextMatches });
+    if (!revision || this.isOffensive(revision)) return null;
+    return this.vocabulary.findWords(token).some(({ urdu }) => urdu === text) ? null : revision;
   }
 
   private isOffensive(text: string): boolean {

@@ -2,6 +2,7 @@ import type { LanguageModel } from '../language-model';
 import { readInteger, type PackedIntegers } from '../packed-integers';
 import { findLikeliestIndexes, readLogProbability, type PackedProbabilities } from '../packed-probabilities';
 import { SortedStringTable } from '../sorted-string-table';
+import { GUESS } from './weights';
 
 /** The Roman tokens whose readings are known from labels or counts. */
 export type LexiconData = {
@@ -22,52 +23,58 @@ export type LexiconData = {
 export type Reading = { text: string; wordIds: readonly number[]; probability: number };
 
 export class Lexicon {
-  readonly tokens: SortedStringTable;
+  private readonly tokens: SortedStringTable;
   private readonly data: LexiconData;
   private readonly compounds: SortedStringTable;
   private readonly languageModel: LanguageModel;
+  /** A Set, because each key looks up dozens of typos, and nearly all miss. */
+  private readonly commonTokens: ReadonlySet<string>;
 
   constructor(data: LexiconData, languageModel: LanguageModel) {
     this.tokens = new SortedStringTable(data.tokens);
     this.data = data;
     this.compounds = new SortedStringTable(data.compounds);
     this.languageModel = languageModel;
+    const commonTokenIds = findLikeliestIndexes(
+      data.tokenProbabilities,
+      0,
+      this.tokens.rowCount,
+      GUESS.commonTokenCount,
+    );
+    this.commonTokens = new Set(commonTokenIds.map((tokenId) => this.tokens.getRow(tokenId)));
   }
 
   /** Returns the readings of `token`, likeliest first; none if it is unknown. */
   findReadings(token: string): Reading[] {
     const tokenId = this.tokens.findRow(token);
-    return tokenId < 0 ? [] : this.getReadings(tokenId);
-  }
-
-  getReadings(tokenId: number): Reading[] {
-    const { offsets } = this.data;
+    if (tokenId < 0) return [];
     const readings: Reading[] = [];
-    for (
-      let index = readInteger(offsets, tokenId), end = readInteger(offsets, tokenId + 1);
-      index < end;
-      index++
-    ) {
-      readings.push(this.getReading(index, this.getTokenLogProbability(tokenId)));
+    const endIndex = readInteger(this.data.offsets, tokenId + 1);
+    for (let index = readInteger(this.data.offsets, tokenId); index < endIndex; index++) {
+      readings.push(this.getReading(tokenId, index));
     }
     return readings;
   }
 
-  getTokenLogProbability(tokenId: number): number {
-    return readLogProbability(this.data.tokenProbabilities, tokenId);
+  isCommonToken(token: string): boolean {
+    return this.commonTokens.has(token);
   }
 
   /** Returns the most frequent tokens that are longer than `prefix` and start with it. */
-  findLongerTokenIds(prefix: string, limit: number): number[] {
+  findLongerTokens(prefix: string, limit: number): string[] {
     const { start, end } = this.tokens.findPrefixRange(prefix);
     const longerStart = start < end && this.tokens.getRow(start) === prefix ? start + 1 : start;
-    return findLikeliestIndexes(this.data.tokenProbabilities, longerStart, end, limit);
+    const tokenIds = findLikeliestIndexes(this.data.tokenProbabilities, longerStart, end, limit);
+    return tokenIds.map((tokenId) => this.tokens.getRow(tokenId));
   }
 
-  private getReading(index: number, tokenLogProbability: number): Reading {
+  private getReading(tokenId: number, index: number): Reading {
     const { languageModel } = this;
     const textId = readInteger(this.data.textIds, index);
-    const probability = Math.exp(tokenLogProbability + readLogProbability(this.data.probabilities, index));
+    const probability = Math.exp(
+      readLogProbability(this.data.tokenProbabilities, tokenId) +
+        readLogProbability(this.data.probabilities, index),
+    );
     const wordCount = languageModel.words.rowCount;
     if (textId < wordCount) return { text: languageModel.getWord(textId), wordIds: [textId], probability };
     const text = this.compounds.getRow(textId - wordCount);

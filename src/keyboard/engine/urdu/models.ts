@@ -13,6 +13,7 @@ export type UrduModels = {
   decoder: Decoder;
   lexicon: Lexicon;
   phrases: SortedStringTable;
+  izafatWords: SortedStringTable;
 };
 
 export function loadModels(data: UrduData): UrduModels {
@@ -23,5 +24,6 @@ export function loadModels(data: UrduData): UrduModels {
     decoder: new Decoder(new PairModel(data.pairModel), languageModel.words),
     lexicon: new Lexicon(data.lexicon, languageModel),
     phrases: new SortedStringTable(data.phrases),
+    izafatWords: new SortedStringTable(data.izafatWords),
   };
 }

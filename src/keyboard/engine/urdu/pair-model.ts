@@ -1,8 +1,8 @@
-import { findLowerBound, readInteger, type PackedIntegers } from '../packed-integers';
+import { readInteger, type PackedIntegers } from '../packed-integers';
 import { readLogProbability, type PackedProbabilities } from '../packed-probabilities';
 
 /** Takes the place of a Roman letter in the pair that ends a word. */
-export const WORD_END = '';
+export const WORD_END = '$';
 const EMPTY_CONTEXT_STATE = 0;
 
 /** An n-gram model over character pairs, as an automaton whose states are the n-grams' contexts. */
@@ -16,6 +16,7 @@ export type PairModelData = {
   /** For each state, the index of its first arc, and then the arc count. */
   offsets: PackedIntegers;
   /** A state's arcs are ordered by Roman letter, then likeliest first. */
+  romanLetters: string;
   pairIds: PackedIntegers;
   probabilities: PackedProbabilities;
   nextStates: PackedIntegers;
@@ -27,36 +28,27 @@ export class PairModel {
   readonly startState: number;
   private readonly data: PairModelData;
   private readonly urduLettersByPairId: string[];
-  private readonly pairIdRangeByLetter = new Map<string, { start: number; end: number }>();
 
   constructor(data: PairModelData) {
     this.data = data;
     this.startState = data.startState;
     this.urduLettersByPairId = data.pairs.map((pair) => pair.slice(1));
-    data.pairs.forEach((pair, pairId) => {
-      const letter = pair.charAt(0);
-      const start = this.pairIdRangeByLetter.get(letter)?.start ?? pairId;
-      this.pairIdRangeByLetter.set(letter, { start, end: pairId + 1 });
-    });
   }
 
   /** Returns what `letter` can stand for in `state`, down to `minLogProbability`. */
   findTransitions(state: number, letter: string, minLogProbability: number): Transition[] {
-    const { offsets, pairIds, probabilities, nextStates, backoffStates, backoffWeights } = this.data;
-    const pairIdRange = this.pairIdRangeByLetter.get(letter);
-    if (!pairIdRange) return [];
-
+    const { offsets, romanLetters, pairIds, probabilities, nextStates, backoffStates, backoffWeights } =
+      this.data;
     const transitions: Transition[] = [];
     const foundPairIds: number[] = [];
     let backoffLogWeight = 0;
     while (backoffLogWeight >= minLogProbability) {
       const endArc = readInteger(offsets, state + 1);
-      const startArc = findLowerBound(pairIds, pairIdRange.start, readInteger(offsets, state), endArc);
-      for (let arc = startArc; arc < endArc; arc++) {
-        const pairId = readInteger(pairIds, arc);
-        if (pairId >= pairIdRange.end) break;
+      const startArc = romanLetters.indexOf(letter, readInteger(offsets, state));
+      for (let arc = startArc; arc < endArc && romanLetters[arc] === letter; arc++) {
         const logProbability = backoffLogWeight + readLogProbability(probabilities, arc);
         if (logProbability < minLogProbability) break;
+        const pairId = readInteger(pairIds, arc);
         if (foundPairIds.includes(pairId)) continue;
         foundPairIds.push(pairId);
         const urduLetters = this.urduLettersByPairId[pairId];

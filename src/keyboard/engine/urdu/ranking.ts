@@ -1,7 +1,8 @@
-import type { LanguageModel, WordContext } from '../language-model';
+import { UNKNOWN_WORD_ID, type LanguageModel } from '../language-model';
 import type { Candidate, LearnedWord } from '../types';
-import type { Match } from './token-reader';
-import { RANKING } from './weights';
+import { scoreMatches } from './context-scoring';
+import { coversWholeToken, type Match } from './token-reader';
+import { BASE_SCORE_SCALES, LEARNING } from './weights';
 
 export type RankingInput = {
   matches: readonly Match[];
@@ -12,85 +13,86 @@ export type RankingInput = {
   learnedCompletions: readonly LearnedWord[];
 };
 
-type ScoredMatch = { match: Match; logScore: number };
-type RankedText = { text: string; kind: Match['kind']; isLearned: boolean; score: number };
+type BaseScoreScale = { pointsPerLogUnit: number; minBaseScore: number };
+type Entry = { text: string; kind: Match['kind']; baseScore: number; useCount: number; isLearned: boolean };
 
 /** Orders a token's matches by context and by the user's picks. */
 export function rankCandidates(languageModel: LanguageModel, input: RankingInput): Candidate[] {
-  const context = languageModel.findContext(input.previousWords);
-  const scoredMatches = scoreMatches(languageModel, input.matches, context);
-  const best = scoredMatches.find(({ match }) => match.kind !== 'completion') ?? scoredMatches[0];
-  const hasBigram = input.previousWords.length > 0 && languageModel.hasBigram(best.match.wordIds[0], context);
-  const minBaseScore = hasBigram ? -Infinity : RANKING.minBaseScore;
-
-  const bundledTexts = scoredMatches.map(({ match: { text, kind }, logScore }) => {
-    const baseScore = Math.max(minBaseScore, RANKING.pointsPerLogUnit * (logScore - best.logScore));
-    return { text, kind, isLearned: false, score: baseScore };
-  });
-  const rankedTexts = addLearnedWords(bundledTexts, input).sort(
-    (first, second) => second.score - first.score,
+  const bundledEntries = createBundledEntries(languageModel, input);
+  const learnedEntries = createLearnedEntries(bundledEntries, input);
+  const otherEntries = bundledEntries.filter(
+    (entry) => !learnedEntries.some(({ text }) => text === entry.text),
   );
-  return deferCompletions(rankedTexts).map(({ text, isLearned }) => ({ text, isLearned }));
+  const entries = [...learnedEntries, ...otherEntries].sort(
+    (first, second) => getScore(second) - getScore(first),
+  );
+  return deferCompletions(entries).map(({ text, isLearned }) => ({ text, isLearned }));
 }
 
-/** Returns `matches` with their scores in `context`, best first. */
-export function scoreMatches(
+function getScore({ baseScore, useCount }: Entry): number {
+  return baseScore + LEARNING.pointsPerUse * useCount;
+}
+
+/** The best match for the whole token counts as known, even if it is a guess. */
+function createBundledEntries(
   languageModel: LanguageModel,
-  matches: readonly Match[],
-  context: WordContext,
-): ScoredMatch[] {
-  return matches
-    .map((match) => {
-      const contextGain = languageModel.getContextGain(match.wordIds[0], context);
-      return { match, logScore: Math.log(match.probability) + RANKING.contextWeight * contextGain };
-    })
-    .sort((first, second) => second.logScore - first.logScore);
+  { matches, previousWords }: RankingInput,
+): Entry[] {
+  const scoredMatches = scoreMatches(languageModel, matches, previousWords);
+  const best = scoredMatches.find(({ match }) => coversWholeToken(match));
+  if (!best) return [];
+
+  const { pointsPerLogUnit, minBaseScore } = selectScale(languageModel, best.match.wordIds[0], previousWords);
+  return scoredMatches.map(({ match, logScore }) => ({
+    text: match.text,
+    kind: match === best.match ? 'known' : match.kind,
+    baseScore: Math.max(minBaseScore, pointsPerLogUnit * (logScore - best.logScore)),
+    useCount: 0,
+    isLearned: false,
+  }));
 }
 
-function addLearnedWords(
-  bundledTexts: RankedText[],
+/** The better the sentence supports the best word, the more picks it takes to displace it. */
+function selectScale(
+  languageModel: LanguageModel,
+  bestWordId: number,
+  previousWords: readonly string[],
+): BaseScoreScale {
+  if (previousWords.length === 0 || bestWordId === UNKNOWN_WORD_ID) return BASE_SCORE_SCALES.unsupported;
+  if (languageModel.getLogProbability(bestWordId) >= LEARNING.minCommonWordLogProbability)
+    return BASE_SCORE_SCALES.commonWord;
+  const hasBigram = languageModel.hasBigram(bestWordId, languageModel.findContext(previousWords));
+  return hasBigram ? BASE_SCORE_SCALES.bigram : BASE_SCORE_SCALES.unsupported;
+}
+
+function createLearnedEntries(
+  bundledEntries: readonly Entry[],
   { learnedWords, learnedCompletions }: RankingInput,
-): RankedText[] {
-  const learnedTexts: RankedText[] = [];
-  for (const word of [...learnedWords, ...learnedCompletions]) {
-    if (learnedTexts.some(({ text }) => text === word.urdu)) continue;
-    const bundled = bundledTexts.find(({ text }) => text === word.urdu);
-    const kind = learnedWords.includes(word) ? 'known' : 'completion';
-    // A pick for a longer token says nothing about the readings of this one.
-    if (
-      kind === 'completion' &&
-      bundled &&
-      bundled.kind !== 'completion' &&
-      (bundled.kind === 'known' || bundled.score >= 0)
-    )
-      continue;
-    const baseScore = bundled?.score ?? -RANKING.pointsPerLogUnit * RANKING.unrelatedLearnedWordGap;
-    learnedTexts.push({
-      text: word.urdu,
-      kind,
-      isLearned: true,
-      score: baseScore + RANKING.pointsPerUse * word.useCount,
-    });
-  }
-  const otherTexts = bundledTexts.filter(
-    (bundled) => !learnedTexts.some(({ text }) => text === bundled.text),
+): Entry[] {
+  const findBundledEntry = (urdu: string): Entry | undefined =>
+    bundledEntries.find(({ text }) => text === urdu);
+  const createEntry = ({ urdu, useCount }: LearnedWord, kind: Entry['kind']): Entry => {
+    const baseScore = findBundledEntry(urdu)?.baseScore ?? BASE_SCORE_SCALES.unsupported.minBaseScore;
+    return { text: urdu, kind, baseScore, useCount, isLearned: true };
+  };
+  // A pick for a longer token says nothing about the known readings of this one.
+  const completions = learnedCompletions.filter(
+    ({ urdu }) =>
+      findBundledEntry(urdu)?.kind !== 'known' && !learnedWords.some((word) => word.urdu === urdu),
   );
-  return [...learnedTexts, ...otherTexts];
+  return [
+    ...learnedWords.map((word) => createEntry(word, 'known')),
+    ...completions.map((word) => createEntry(word, 'completion')),
+  ];
 }
 
-/** Moves completions behind the best match for the whole token and behind its known readings. */
-function deferCompletions(rankedTexts: RankedText[]): RankedText[] {
-  const kinds = rankedTexts.map(({ kind }) => kind);
-  const headLength =
-    1 +
-    Math.max(
-      kinds.findIndex((kind) => kind !== 'completion'),
-      kinds.lastIndexOf('known'),
-    );
-  const head = rankedTexts.slice(0, headLength);
+/** Moves completions behind the known readings of the whole token. They still compete with mere guesses. */
+function deferCompletions(entries: readonly Entry[]): Entry[] {
+  const headLength = entries.map(({ kind }) => kind).lastIndexOf('known') + 1;
+  const head = entries.slice(0, headLength);
   return [
-    ...head.filter(({ kind }) => kind !== 'completion'),
-    ...head.filter(({ kind }) => kind === 'completion'),
-    ...rankedTexts.slice(headLength),
+    ...head.filter(coversWholeToken),
+    ...head.filter((entry) => !coversWholeToken(entry)),
+    ...entries.slice(headLength),
   ];
 }

@@ -10,6 +10,10 @@ const STRETCHED_LETTER = /(.)\1{2,}/g;
 /** A reading of a token, without context. Here `probability` is P(urdu | roman). */
 export type Match = Reading & { kind: 'known' | GuessKind };
 
+export function coversWholeToken({ kind }: Pick<Match, 'kind'>): boolean {
+  return kind !== 'completion';
+}
+
 /** Merges what the lexicon knows of a token with the engine's guesses. */
 export class TokenReader {
   private readonly models: UrduModels;
@@ -32,12 +36,16 @@ export class TokenReader {
     return matches;
   }
 
+  readWholeToken(token: string): Match[] {
+    return this.readToken(token).filter(coversWholeToken);
+  }
+
   /** `plzzzz` → `plz`, and `gooood` → `good`. */
   private shortenStretchedLetters(token: string): string {
     const doubled = token.replace(STRETCHED_LETTER, '$1$1');
     if (doubled === token) return token;
     const forms = [token, doubled, token.replace(STRETCHED_LETTER, '$1')];
-    return forms.find((form) => this.models.lexicon.tokens.findRow(form) >= 0) ?? token;
+    return forms.find((form) => this.models.lexicon.findReadings(form).length > 0) ?? token;
   }
 
   private findMatches(token: string): Match[] {
@@ -49,7 +57,7 @@ export class TokenReader {
     }
 
     const guesses = findGuesses(this.models, token);
-    const weights = guesses.map(({ score }) => Math.exp(GUESS.confidence * score));
+    const weights = guesses.map(({ score }) => Math.exp(score));
     const scale = GUESS.totalProbability / total / weights.reduce((sum, weight) => sum + weight, 0);
     guesses.forEach(({ text, wordIds, kind }, index) => {
       const probability = weights[index] * scale;

@@ -1,8 +1,10 @@
-/** Every tunable number of the Urdu engine. Scores and penalties are natural logarithms. */
+/** Every tunable number of the Urdu engine. Scores, gaps and penalties are natural logarithms. */
 
 export const BEAM = {
   /** Hypotheses kept after each letter. */
-  width: 24,
+  width: 28,
+  /** Hypotheses kept once none starts a word, as in a name or key mashing. */
+  unknownPrefixWidth: 12,
   /** A hypothesis this far below the best one is dropped. */
   maxGap: 10,
   /** For a hypothesis that no word starts with. It stays in the beam, so that a name gets a spelling. */
@@ -11,44 +13,64 @@ export const BEAM = {
 
 /** How guesses compete where the lexicon knows little or nothing of a token. */
 export const GUESS = {
-  /** Scales every score. It is below 1 because the models are overconfident. */
-  confidence: 0.75,
-  /** Multiplies −log P(urdu) under the pair model. At 1 the decoder's score becomes P(roman | urdu). */
-  letterCostWeight: 0.87,
-  /** Multiplies the log frequency of a decoded word. */
-  frequencyWeight: 0.8,
-  /** For a decoded spelling that is not in the word list. */
-  unknownWordPenalty: 5,
-  /** For reading a token as two known tokens without the space between them. */
-  splitPenalty: 5,
+  /** Multiplies a decoded word's log frequency. It is low because the lexicon covers frequent words. */
+  frequencyWeight: 0.55,
+  /** For a decoded word, whose score is otherwise log P(roman | urdu) plus its weighted log frequency. */
+  wordPenalty: 3.75,
+  /** For a decoded spelling outside the word list, whose score is otherwise log P(roman, urdu). */
+  unknownWordPenalty: 2,
+  /** For reading a token as two known tokens without the space between them, unless the second is a suffix. */
+  splitPenalty: 6,
   /** For reading a token as a known one with one key missed for its neighbour. */
-  typoPenalty: 9,
+  typoPenalty: 6.5,
   /** For reading a token as the start of a longer known one. */
   completionPenalty: 5,
   /** For reading a token as an abbreviation, and for each of its letters. */
-  abbreviationPenalty: 6,
+  abbreviationPenalty: 8,
   abbreviationLetterPenalty: 3.2,
-  /** Only tokens at least this frequent are offered as corrections or completions. */
-  minCommonTokenLogProbability: -11,
+  /** Only this many of the most frequent tokens serve as corrections, completions or halves of a split. */
+  commonTokenCount: 10_000,
   /** The guesses together weigh as much as the lexicon's readings of a token with this probability. */
-  totalProbability: 4e-6,
+  totalProbability: 6e-6,
 };
 
-export const RANKING = {
+export const CONTEXT = {
   /** Multiplies how much likelier the previous words make a candidate. */
-  contextWeight: 0.8,
-  /** `score = baseScore + pointsPerUse × useCount`, where `baseScore` is 0 for the best candidate. */
+  previousWordWeight: 0.85,
+  /** The same for the start of a sentence, where the word may as well be a name or a search term. */
+  sentenceStartWeight: 0.15,
+  /** How much better a word and its successor must score with another reading for the word to change. */
+  minRevisionGain: 1,
+  /** A reading with a lower P(urdu | roman) never replaces a committed word. */
+  minRevisionProbability: 0.005,
+};
+
+/** The user's picks: `score = baseScore + pointsPerUse × useCount`. The best candidate's base score is 0. */
+export const LEARNING = {
   pointsPerUse: 50,
-  pointsPerLogUnit: 15,
-  /** Lets one pick win, unless the best candidate forms a bigram with the previous word. */
-  minBaseScore: -49,
-  /** How far below the best candidate a learned text is put if the engine would not offer it (`PSL`). */
-  unrelatedLearnedWordGap: 3,
+  /** About the 130 most frequent words are common. */
+  minCommonWordLogProbability: -7,
+};
+
+/** How a candidate's gap to the best one becomes its base score. */
+export const BASE_SCORE_SCALES = {
+  /** Nothing in the sentence speaks for the best candidate, so one pick wins. */
+  unsupported: { pointsPerLogUnit: 15, minBaseScore: -49 },
+  /** The best candidate forms a bigram with the previous word. */
+  bigram: { pointsPerLogUnit: 15, minBaseScore: -Infinity },
+  /** It is a common word inside a sentence. Picking کہ for `k` reflects one sentence, not a preference. */
+  commonWord: { pointsPerLogUnit: 100, minBaseScore: -Infinity },
 };
 
 export const PHRASE = {
   /** For reading two tokens as one word with a stray space (`bil kul`). */
-  joinPenalty: 4,
-  /** Without hyphens, `x e y` is an izafat only if x makes y this much likelier. */
+  joinPenalty: 5,
+  /** Without hyphens, `x o y` is one phrase only if each word makes the next this much likelier. */
   minLinkGain: 1.5,
+  /** A more frequent word is a function word, which never ends an izafat. */
+  maxIzafatTailLogProbability: -5.5,
+  /** The least P(urdu | roman) of a reading that is joined to the Arabic article. */
+  minReadingProbability: 0.005,
+  /** A word that is this much rarer with the article than without does not take it (`abdul ne`). */
+  maxArticleGap: 7,
 };

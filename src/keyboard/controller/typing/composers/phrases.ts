@@ -1,5 +1,12 @@
 import type { UrduEngine } from '../../../engine/types';
-import { isSpaceSegment, type Segment } from '../composition';
+import {
+  getTextBeforeActiveWord,
+  isSpaceSegment,
+  removeLastSegments,
+  type Composition,
+  type Segment,
+} from '../composition';
+import { getPreviousWords } from '../text-context';
 
 const MAX_PHRASE_TOKEN_COUNT = 6;
 /** A token keeps its trailing hyphen, by which the engine recognizes an izafat (`talib-e-ilm`). */
@@ -28,4 +35,34 @@ export function findPhrase(
   // A match that starts inside an already merged phrase has no entry.
   const segmentCount = match && segmentCountByTokenCount.get(match.tokenCount);
   return match && segmentCount ? { segmentCount, text: match.text } : null;
+}
+
+/** Returns the last committed word and `typedKeys` as a phrase, if they change how that word reads. */
+export function revisePreviousWord(base: Composition, typedKeys: string, engine: UrduEngine): Phrase | null {
+  const [word, separator] = base.segments.slice(-2);
+  // An automatic space follows a tapped candidate, which the user has confirmed.
+  if (separator?.kind !== 'space' || word.kind !== 'romanWord' || word.isUserChoice || word.parts)
+    return null;
+
+  const precedingText = getTextBeforeActiveWord(removeLastSegments(base, 2));
+  const revisedWord = engine.reviseWord({
+    previousWords: getPreviousWords(precedingText),
+    typedWord: getTypedWord(word.typedKeys),
+    text: word.insertedText,
+    nextTypedWord: getTypedWord(typedKeys),
+  });
+  if (!revisedWord) return null;
+
+  const previousWords = getPreviousWords(precedingText + revisedWord);
+  const [candidate] = engine.transliterateWord({
+    typedWord: getTypedWord(typedKeys),
+    previousWords,
+    limit: 1,
+  });
+  return { segmentCount: 2, text: revisedWord + separator.insertedText + candidate.text };
+}
+
+/** Drops the apostrophes that a token can hold, as in `jama'at`. */
+export function getTypedWord(typedKeys: string): string {
+  return typedKeys.replaceAll("'", '');
 }

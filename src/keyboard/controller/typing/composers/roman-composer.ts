@@ -19,7 +19,7 @@ import {
   removeDuplicateCandidates,
   VISIBLE_CANDIDATE_COUNT,
 } from './candidates';
-import { findPhrase } from './phrases';
+import { findPhrase, getTypedWord, revisePreviousWord } from './phrases';
 import type { Composer } from './types';
 
 const ROMAN_LETTERS = /^[a-z]+$/i;
@@ -88,13 +88,13 @@ function convertToken({ base, typedKeys }: Token, context: TypingContext, limit:
   const engine = context.engines.loadLanguage('urdu');
   const previousWords = getPreviousWords(getTextBeforeActiveWord(base));
   const candidates = engine.transliterateWord({
-    typedWord: typedKeys.replaceAll("'", ''),
+    typedWord: getTypedWord(typedKeys),
     previousWords,
     limit,
   });
   const segment: WordSegment = { kind: 'romanWord', typedKeys, insertedText: candidates[0].text };
 
-  const phrase = findPhrase(base.segments, typedKeys, engine);
+  const phrase = findPhrase(base.segments, typedKeys, engine) ?? revisePreviousWord(base, typedKeys, engine);
   const followsChunk = base.segments.at(-1)?.kind === 'romanWord';
   if (!phrase && !followsChunk) return { base, segment, candidates };
 

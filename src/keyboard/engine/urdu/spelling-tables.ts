@@ -1,0 +1,58 @@
+/** The Urdu names of the Latin letters. */
+export const LETTER_NAMES: Record<string, string> = {
+  a: 'اے',
+  b: 'بی',
+  c: 'سی',
+  d: 'ڈی',
+  e: 'ای',
+  f: 'ایف',
+  g: 'جی',
+  h: 'ایچ',
+  i: 'آئی',
+  j: 'جے',
+  k: 'کے',
+  l: 'ایل',
+  m: 'ایم',
+  n: 'این',
+  o: 'او',
+  p: 'پی',
+  q: 'کیو',
+  r: 'آر',
+  s: 'ایس',
+  t: 'ٹی',
+  u: 'یو',
+  v: 'وی',
+  w: 'ڈبلیو',
+  x: 'ایکس',
+  y: 'وائی',
+  z: 'زیڈ',
+};
+
+function mapTokens(tokensByText: Record<string, string[]>): ReadonlyMap<string, string> {
+  return new Map(
+    Object.entries(tokensByText).flatMap(([text, tokens]) => tokens.map((token) => [token, text])),
+  );
+}
+
+/** The izafat is not written, so only a space stands for it. */
+export const IZAFAT_JOINER = ' ';
+
+/** What Urdu writes between two words for the token that links them. Each token is also a word of its own. */
+export const JOINER_BY_LINK_TOKEN = mapTokens({
+  [IZAFAT_JOINER]: ['e', 'i', 'ae', 'ay', 'ye'],
+  ' و ': ['o', 'u', 'wa'],
+  ' ال': ['ul', 'al', 'ud', 'un', 'ur', 'us', 'ush', 'ut', 'uz', 'ad', 'an', 'ar', 'as', 'ash', 'at', 'az'],
+});
+
+/** Tokens that end in the Arabic article, which Urdu joins to the next word. */
+export const PREFIX_BY_TOKEN = mapTokens({
+  ال: ['al', 'ul'],
+  عبدال: ['abdul', 'abdur', 'abdus'],
+  ابوال: ['abul'],
+  دارال: ['darul', 'daarul'],
+  'بیت ال': ['baitul'],
+  'بین ال': ['bainul'],
+});
+
+/** The future suffixes, which Roman Urdu usually joins to the verb and Urdu does not. */
+export const SUFFIX_WORDS: ReadonlySet<string> = new Set(['گا', 'گی', 'گے']);
