@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import urduData from '@assets/language/urdu.json';
 import { normalizeUrdu } from '../orthography';
 import { createUrduEngine } from '.';
