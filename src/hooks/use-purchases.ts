@@ -2,7 +2,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useServices } from '@/contexts/services-context';
 import { PURCHASE_STORE, type Purchase } from '@/persistence/purchase-store';
 import { SETTINGS_STORE } from '@/persistence/settings-store';
-import type { PaymentDependencies } from '@/services/purchases/types';
+import type { PaymentDependencies } from '@/purchases/payment-dependencies';
 import { createId } from '@/utils/create-id';
 import { useStore } from './use-store';
 

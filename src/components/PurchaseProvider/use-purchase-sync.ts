@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useForegroundListener } from '@/hooks/use-foreground-listener';
 import { usePaymentDependencies, usePurchases } from '@/hooks/use-purchases';
-import { isPendingEasypaisa } from '@/services/purchases/easypaisa-payment';
-import { isOutcomeUnknown } from '@/services/purchases/entitlement';
-import { startPolling } from '@/services/purchases/payment-polling';
-import { recheckPurchases } from '@/services/purchases/restore';
-import { recordTransaction } from '@/services/purchases/store-purchase';
+import { isPendingEasypaisa } from '@/purchases/easypaisa-payment';
+import { isOutcomeUnknown } from '@/purchases/entitlement';
+import { startPolling } from '@/purchases/payment-polling';
+import { recheckPurchases } from '@/purchases/restore';
+import { recordTransaction } from '@/purchases/store-purchase';
 
 export function usePurchaseSync(): void {
   const dependencies = usePaymentDependencies();

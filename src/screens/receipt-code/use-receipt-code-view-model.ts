@@ -2,8 +2,8 @@ import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useToast } from '@/contexts/toast-context';
 import { usePaymentDependencies } from '@/hooks/use-purchases';
-import { receiptCodeSchema } from '@/services/purchases/payment-input';
-import { redeemReceiptCode, type RedemptionResult } from '@/services/purchases/restore';
+import { receiptCodeSchema } from '@/purchases/payment-input';
+import { redeemReceiptCode, type RedemptionResult } from '@/purchases/restore';
 import { navigateBack } from '@/utils/navigate-back';
 
 type ReceiptCodeViewModel = {

@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 import type { PaymentMethod, Purchase } from '@/persistence/purchase-store';
-import { formatReceiptCode } from '@/services/purchases/payment-input';
-import { formatPrice } from '@/services/purchases/prices';
+import { formatReceiptCode } from '@/purchases/payment-input';
+import { formatPrice } from '@/purchases/prices';
 
 export type ReceiptDetails = {
   purchaseId: string;

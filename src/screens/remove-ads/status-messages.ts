@@ -1,8 +1,8 @@
 import { compareDesc } from 'date-fns';
 import type { IconName } from '@/components/Icon';
 import type { FailureReason, Purchase } from '@/persistence/purchase-store';
-import { formatReceiptCode } from '@/services/purchases/payment-input';
-import { getAgeMs } from '@/services/purchases/payment-timing';
+import { formatReceiptCode } from '@/purchases/payment-input';
+import { getAgeMs } from '@/purchases/payment-timing';
 import type { ColorName } from '@/styles/colors';
 
 export type StatusMessage = {

@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useToast } from '@/contexts/toast-context';
 import { usePaymentDependencies } from '@/hooks/use-purchases';
-import { startCheckout, type CheckoutResult, type Order } from '@/services/purchases/checkout';
-import { restorePurchases, type RestoreResult } from '@/services/purchases/restore';
+import { startCheckout, type CheckoutResult, type Order } from '@/purchases/checkout';
+import { restorePurchases, type RestoreResult } from '@/purchases/restore';
 
 export type ActionName = 'pay' | 'restore';
 export type ActionResult = CheckoutResult | RestoreResult;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { usePurchases } from '@/hooks/use-purchases';
 import type { Purchase } from '@/persistence/purchase-store';
-import { isPendingEasypaisa } from '@/services/purchases/easypaisa-payment';
+import { isPendingEasypaisa } from '@/purchases/easypaisa-payment';
 import { describeLatestPurchase, STATUS_MESSAGES, type StatusMessage } from './status-messages';
 import { useCheckoutActions, type ActionName, type ActionResult } from './use-checkout-actions';
 import { usePaymentForm, type PaymentFormState } from './use-payment-form';

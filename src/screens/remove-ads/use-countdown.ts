@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Purchase } from '@/persistence/purchase-store';
-import { getAgeMs, PAYMENT_TIMEOUT_MS } from '@/services/purchases/payment-timing';
+import { getAgeMs, PAYMENT_TIMEOUT_MS } from '@/purchases/payment-timing';
 
 /** `remainingTime` is the time until the deadline of `purchase`, for example "2:35". */
 export function useCountdown(purchase: Purchase): { remainingTime: string; elapsedPercent: number } {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { PaymentMethod } from '@/persistence/purchase-store';
-import type { Order } from '@/services/purchases/checkout';
-import { accountNumberSchema } from '@/services/purchases/payment-input';
-import { formatPrice } from '@/services/purchases/prices';
+import type { Order } from '@/purchases/checkout';
+import { accountNumberSchema } from '@/purchases/payment-input';
+import { formatPrice } from '@/purchases/prices';
 
 export type PaymentFormState = {
   method: PaymentMethod;

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '@/contexts/services-context';
 import { usePaymentDependencies } from '@/hooks/use-purchases';
-import { loadPrices, type Prices } from '@/services/purchases/prices';
+import { loadPrices, type Prices } from '@/purchases/prices';
 
 /** `prices` is null while loading. */
 export function usePrices(): { prices: Prices | null; reloadPrices: () => void } {

@@ -1,7 +1,7 @@
 import { usePurchases } from '@/hooks/use-purchases';
 import { useSettings } from '@/hooks/use-settings';
 import { useTextSharing } from '@/hooks/use-text-sharing';
-import { isPaid } from '@/services/purchases/entitlement';
+import { isPaid } from '@/purchases/entitlement';
 import { buildReceipt, type ReceiptDetails } from './receipt';
 
 type RemoveAdsViewModel = {

@@ -1,12 +1,9 @@
-import type { AxiosInstance } from 'axios';
 import type { IconName } from '@/components/Icon';
-import type { PurchaseStore } from '@/persistence/purchase-store';
-import type { SettingsStore } from '@/persistence/settings-store';
 import type { ColorName } from '@/styles/colors';
 import type { Unsubscribe } from '@/utils/change-emitter';
 import type { StorePurchaseResult, StoreTransaction } from '../../../modules/store-billing/types';
 
-export type { StorePurchaseResult, StoreTransaction };
+export type { StoreTransaction };
 
 export type Banner = { title: string; description: string; icon: IconName; color: ColorName; route: string };
 
@@ -32,13 +29,4 @@ export type PurchaseServices = {
   ads: AdService;
   billing: BillingService;
   isRegionPakistan: () => boolean;
-};
-
-/** What the payment flow reads and changes. It has no React dependency, so its tests run in Node. */
-export type PaymentDependencies = {
-  apiClient: AxiosInstance;
-  billing: BillingService;
-  purchaseStore: PurchaseStore;
-  settingsStore: SettingsStore;
-  createId: () => string;
 };

@@ -8,9 +8,9 @@ import {
 } from '@/api/payments';
 import type { Purchase } from '@/persistence/purchase-store';
 import { savePurchase } from './entitlement';
+import type { PaymentDependencies } from './payment-dependencies';
 import { getAgeMs, RESEND_PERIOD_MS } from './payment-timing';
 import { applyPayment } from './payment-transitions';
-import type { PaymentDependencies } from './types';
 
 export type EasypaisaOrder = { method: 'easypaisa'; account: string; amount: number };
 /** After `submitted`, the saved purchase holds the outcome. */

@@ -1,8 +1,8 @@
 import { payWithEasypaisa, type EasypaisaOrder, type EasypaisaResult } from './easypaisa-payment';
 import { isOutcomeUnknown } from './entitlement';
+import type { PaymentDependencies } from './payment-dependencies';
 import { recheckPurchases } from './restore';
 import { buyFromStore, type StoreResult } from './store-purchase';
-import type { PaymentDependencies } from './types';
 
 export type Order = EasypaisaOrder | { method: 'store' };
 export type CheckoutResult =

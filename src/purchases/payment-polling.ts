@@ -1,8 +1,8 @@
 import { checkPayment } from './easypaisa-payment';
 import { savePurchase } from './entitlement';
+import type { PaymentDependencies } from './payment-dependencies';
 import { isPastDeadline, POLL_INTERVAL_MS } from './payment-timing';
 import { markFailed } from './payment-transitions';
-import type { PaymentDependencies } from './types';
 
 /** One lost poll never fails a payment, even at the deadline. */
 const MAX_CHECKS_AFTER_DEADLINE = 2;

@@ -2,8 +2,8 @@ import { findPaymentByRef, type Payment } from '@/api/payments';
 import type { Purchase } from '@/persistence/purchase-store';
 import { checkPayment, recordPayment, type CheckResult } from './easypaisa-payment';
 import { grantEntitlementIfPaid, isOutcomeUnknown } from './entitlement';
+import type { PaymentDependencies } from './payment-dependencies';
 import { checkStorePurchase } from './store-purchase';
-import type { PaymentDependencies } from './types';
 
 export type RestoreResult = 'restored' | 'stillUnconfirmed' | 'nothingToRestore' | 'restoreFailed';
 export type RedemptionResult = 'restored' | 'unknownCode' | 'notPaid' | 'refunded' | 'offline';

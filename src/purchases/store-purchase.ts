@@ -1,6 +1,7 @@
+import type { StoreTransaction } from '@/services/purchases/types';
 import { savePurchase } from './entitlement';
+import type { PaymentDependencies } from './payment-dependencies';
 import { getAgeMs } from './payment-timing';
-import type { PaymentDependencies, StoreTransaction } from './types';
 
 /** After `submitted`, the saved purchase holds the outcome. */
 export type StoreResult = 'submitted' | 'cancelled' | 'storeFailed';

@@ -1,5 +1,5 @@
 import type { Purchase } from '@/persistence/purchase-store';
-import type { PaymentDependencies } from './types';
+import type { PaymentDependencies } from './payment-dependencies';
 
 export function isPaid({ status }: Purchase): boolean {
   return status === 'paid';

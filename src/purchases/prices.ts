@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { fetchPrice } from '@/api/payments';
-import type { PaymentDependencies } from './types';
+import type { PaymentDependencies } from './payment-dependencies';
 
 /** A price is null if its method is unavailable or could not be loaded. */
 export type Prices = { storePrice: string | null; easypaisaAmount: number | null; hasLoadError: boolean };
