@@ -154,6 +154,15 @@ test('ignores an error that stop causes', () => {
   expect(onFinish.mock.calls).toEqual([[null]]);
 });
 
+test('reports a lost connection that the recognizer detects after stop', () => {
+  const { dictation, recognizer, onFinish } = startDictation();
+
+  dictation.stop();
+  recognizer.emitError('offline');
+
+  expect(onFinish.mock.calls).toEqual([['offline']]);
+});
+
 test('does not restart after a permanent error', () => {
   const { recognizer, onFinish } = startDictation();
 

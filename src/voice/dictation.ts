@@ -87,8 +87,8 @@ export class Dictation {
   }
 
   private handleError(error: RecognitionError): void {
-    // Android reports an error when it is stopped with no speech pending.
-    if (this.isStopping) this.finish(null);
+    // Android reports an error when it is stopped with no speech pending. Only `offline` means lost speech.
+    if (this.isStopping && error !== 'offline') this.finish(null);
     else if (error === 'noSpeech' || error === 'busy') this.sessionError = error;
     else this.finish(error);
   }

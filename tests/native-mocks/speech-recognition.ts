@@ -2,6 +2,7 @@ jest.mock('expo-speech-recognition', () => {
   const { EventEmitter } = jest.requireActual('node:events');
   const emitter = new EventEmitter();
   return {
+    SpeechRecognizerErrorAndroid: { ERROR_SERVER_DISCONNECTED: 11 },
     ExpoSpeechRecognitionModule: {
       start: jest.fn(),
       stop: jest.fn(),

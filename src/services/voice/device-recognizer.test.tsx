@@ -41,3 +41,11 @@ test('accepts a final result with no alternatives', () => {
 
   expect(events).toEqual([{ text: '', isFinal: true }]);
 });
+
+test('reports nomatch as an empty final result', () => {
+  expect(collectEvents(deviceRecognizer.onResult, 'nomatch')).toEqual([{ text: '', isFinal: true }]);
+});
+
+test('reports a disconnected recognition service as busy, not offline', () => {
+  expect(collectEvents(deviceRecognizer.onError, 'error', { error: 'network', code: 11 })).toEqual(['busy']);
+});

@@ -1,4 +1,8 @@
-import { ExpoSpeechRecognitionModule, type ExpoSpeechRecognitionErrorCode } from 'expo-speech-recognition';
+import {
+  ExpoSpeechRecognitionModule,
+  SpeechRecognizerErrorAndroid,
+  type ExpoSpeechRecognitionErrorCode,
+} from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import type { RecognitionError, SpeechRecognizer } from './types';
 
@@ -45,14 +49,20 @@ export const deviceRecognizer: SpeechRecognizer = {
   stop: () => ExpoSpeechRecognitionModule.stop(),
   abort: () => ExpoSpeechRecognitionModule.abort(),
   onResult(listener) {
-    const subscription = ExpoSpeechRecognitionModule.addListener('result', ({ results, isFinal }) =>
-      listener({ text: results[0]?.transcript ?? '', isFinal }),
-    );
-    return () => subscription.remove();
+    const subscriptions = [
+      ExpoSpeechRecognitionModule.addListener('result', ({ results, isFinal }) =>
+        listener({ text: results[0]?.transcript ?? '', isFinal }),
+      ),
+      // Android sends this in place of an empty final result, even after partial results.
+      ExpoSpeechRecognitionModule.addListener('nomatch', () => listener({ text: '', isFinal: true })),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
   onError(listener) {
-    const subscription = ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
-      if (error !== 'aborted') listener(ERRORS_BY_NATIVE_CODE[error]);
+    const subscription = ExpoSpeechRecognitionModule.addListener('error', ({ error, code }) => {
+      // Reported as `network`, but it is the phone's recognition service that disconnected. A restart rebinds it.
+      if (code === SpeechRecognizerErrorAndroid.ERROR_SERVER_DISCONNECTED) listener('busy');
+      else if (error !== 'aborted') listener(ERRORS_BY_NATIVE_CODE[error]);
     });
     return () => subscription.remove();
   },
