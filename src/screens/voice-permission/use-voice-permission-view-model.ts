@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { useServices } from '@/contexts/services-context';
 import { useForegroundListener } from '@/hooks/use-foreground-listener';
 import type { PermissionStatus } from '@/services/voice/types';
@@ -12,6 +12,12 @@ type VoicePermissionViewModel = {
   handleReturn: () => void;
 };
 
+function returnToOtherApp(): void {
+  navigateBack();
+  // Runs Android's default Back action, which uncovers the other app and keeps the process alive.
+  BackHandler.exitApp();
+}
+
 export function useVoicePermissionViewModel(): VoicePermissionViewModel {
   const { voice, system } = useServices();
   const { origin } = useLocalSearchParams<{ origin?: 'takhti' | 'otherApp' }>();
@@ -21,6 +27,17 @@ export function useVoicePermissionViewModel(): VoicePermissionViewModel {
     void voice.microphonePermission.request().then(setStatus);
   }, [voice]);
 
+  useFocusEffect(
+    useCallback(() => {
+      if (origin !== 'otherApp' || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        returnToOtherApp();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [origin]),
+  );
+
   useForegroundListener(async () => {
     if ((await voice.microphonePermission.getStatus()) === 'granted') setStatus('granted');
   });
@@ -28,10 +45,6 @@ export function useVoicePermissionViewModel(): VoicePermissionViewModel {
   return {
     status,
     handleOpenSettings: () => void system.openAppSettings(),
-    handleReturn() {
-      navigateBack();
-      // Runs Android's default Back action, which uncovers the other app and keeps the process alive.
-      if (origin === 'otherApp') BackHandler.exitApp();
-    },
+    handleReturn: origin === 'otherApp' ? returnToOtherApp : navigateBack,
   };
 }
