@@ -68,15 +68,9 @@ test('captures a late Easy Paisa payment', async ({ page }) => {
   await captureState(page, 'timeout', /didn’t confirm it in time/);
 
   await getButton(page, 'Pay Rs 300').click();
-  await captureState(page, 'still-open', /try again in a minute/);
-
-  const json = { status: 'failed', reason: 'timeout' };
-  await page.route(`${API_URL}/pay/easypaisa/*`, (route) => route.fulfill({ json }), { times: 1 });
-  await getButton(page, 'Pay Rs 300').click();
-  await captureState(page, 'pay-again', /could still go through/);
+  await captureState(page, 'still-open', /come back after/);
 
   await setServerOutcomes(page, { easypaisa: 'paid' });
-  await getButton(page, 'Wait').click();
   await expect(async () => {
     await getButton(page, 'Restore').click();
     await expect(page.getByText('Ads removed')).toBeVisible({ timeout: 4_000 });

@@ -1,5 +1,6 @@
 import type { Purchase } from '@/persistence/purchase-store';
 import type { PaymentDependencies } from './payment-dependencies';
+import { getAgeMs, SETTLEMENT_PERIOD_MS } from './payment-timing';
 
 export function isPaid({ status }: Purchase): boolean {
   return status === 'paid';
@@ -8,6 +9,11 @@ export function isPaid({ status }: Purchase): boolean {
 /** True if the user may have been charged, or may still be. */
 export function isOutcomeUnknown({ status, failureReason }: Purchase): boolean {
   return status === 'pending' || failureReason === 'timeout';
+}
+
+/** True while another payment could charge the user a second time. */
+export function canStillComplete(purchase: Purchase): boolean {
+  return isOutcomeUnknown(purchase) && getAgeMs(purchase) < SETTLEMENT_PERIOD_MS;
 }
 
 /** Sets `adsRemoved` if a purchase is paid, which also repairs a corrupted setting. */

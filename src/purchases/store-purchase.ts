@@ -1,15 +1,13 @@
 import type { StoreTransaction } from '@/services/purchases/types';
 import { savePurchase } from './entitlement';
 import type { PaymentDependencies } from './payment-dependencies';
-import { getAgeMs } from './payment-timing';
+import { getAgeMs, SETTLEMENT_PERIOD_MS } from './payment-timing';
 
 /** After `submitted`, the saved purchase holds the outcome. */
 export type StoreResult = 'submitted' | 'cancelled' | 'storeFailed';
 
 /** A store purchase has no transaction id while it awaits approval, and there is at most one. */
 const PENDING_PURCHASE_ID = 'store:pending';
-/** The store reports nothing when an approval request is declined or expires after a day. */
-const APPROVAL_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 
 export function recordTransaction(dependencies: PaymentDependencies, transaction: StoreTransaction): void {
   savePurchase(dependencies, {
@@ -52,7 +50,8 @@ export async function checkStorePurchase(dependencies: PaymentDependencies): Pro
   const transaction = await billing.getLatestTransaction().catch(() => null);
   if (transaction) recordTransaction(dependencies, transaction);
 
+  // The store reports nothing when an approval request is declined or expires.
   const pendingPurchase = purchaseStore.getRecord(PENDING_PURCHASE_ID);
-  if (pendingPurchase && getAgeMs(pendingPurchase) >= APPROVAL_TIMEOUT_MS)
+  if (pendingPurchase && getAgeMs(pendingPurchase) >= SETTLEMENT_PERIOD_MS)
     purchaseStore.deleteRecord(PENDING_PURCHASE_ID);
 }

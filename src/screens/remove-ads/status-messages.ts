@@ -1,9 +1,11 @@
 import { compareDesc } from 'date-fns';
 import type { IconName } from '@/components/Icon';
 import type { FailureReason, Purchase } from '@/persistence/purchase-store';
+import { canStillComplete } from '@/purchases/entitlement';
 import { formatReceiptCode } from '@/purchases/payment-input';
-import { getAgeMs } from '@/purchases/payment-timing';
+import { getAgeMs, SETTLEMENT_PERIOD_MS } from '@/purchases/payment-timing';
 import type { ColorName } from '@/styles/colors';
+import { formatClockTime } from '@/utils/format-time';
 
 export type StatusMessage = {
   icon: IconName;
@@ -28,7 +30,7 @@ const FAILURE_DESCRIPTIONS: Record<FailureReason, string> = {
   declined: 'The request was declined. You weren’t charged.',
   expired: 'The request wasn’t approved in time. You weren’t charged.',
   timeout:
-    'Easy Paisa didn’t confirm it in time. If money left your account, don’t pay again: Takhti checks each time you open it.',
+    'Easy Paisa didn’t confirm it in time. If it still goes through, the ads will go: Takhti checks each time you open it.',
   amount_mismatch:
     'Easy Paisa reported a different amount. If you were charged, ask Easy Paisa to reverse it.',
   unavailable: 'We couldn’t reach Easy Paisa. You weren’t charged. Try again later.',
@@ -44,11 +46,6 @@ export const STATUS_MESSAGES = {
     ...WAITING_STYLE,
     title: 'Waiting for your approval',
     description: 'Open your Easy Paisa app and approve the request.',
-  },
-  earlierPaymentPending: {
-    ...WAITING_STYLE,
-    title: 'Your last request is still open',
-    description: 'Approve it in your Easy Paisa app, or try again in a minute.',
   },
   stillUnconfirmed: {
     ...WAITING_STYLE,
@@ -97,11 +94,25 @@ export const STATUS_MESSAGES = {
   },
 } satisfies Record<string, StatusMessage>;
 
+function findLatestPurchase(purchases: readonly Purchase[]): Purchase | undefined {
+  return [...purchases].sort((first, second) => compareDesc(first.createdAt, second.createdAt)).at(0);
+}
+
+/** Says when the user can pay again, or returns null if no earlier payment can still complete. */
+export function describeEarlierPayment(purchases: readonly Purchase[]): StatusMessage | null {
+  const purchase = findLatestPurchase(purchases.filter(canStillComplete));
+  if (!purchase) return null;
+  const retryTime = formatClockTime(Date.parse(purchase.createdAt) + SETTLEMENT_PERIOD_MS);
+  return {
+    ...WAITING_STYLE,
+    title: 'Your last payment is still open',
+    description: `Paying now could charge you twice. If it doesn’t go through, come back after ${retryTime}.`,
+  };
+}
+
 /** Describes the most recent purchase, or returns null if there is nothing to say about it. */
 export function describeLatestPurchase(purchases: readonly Purchase[]): StatusMessage | null {
-  const purchase = [...purchases]
-    .sort((first, second) => compareDesc(first.createdAt, second.createdAt))
-    .at(0);
+  const purchase = findLatestPurchase(purchases);
   if (purchase?.status === 'refunded') return STATUS_MESSAGES.refunded;
   if (purchase?.status === 'pending' && purchase.method === 'store') return STATUS_MESSAGES.storePending;
   return purchase?.failureReason ? describeFailure(purchase, purchase.failureReason) : null;

@@ -11,9 +11,8 @@ export type ActionResult = CheckoutResult | RestoreResult;
 type CheckoutActions = {
   runningAction: ActionName | null;
   lastResult: ActionResult | null;
-  payOrder: (order: Order, options: { isRepeatConfirmed: boolean }) => void;
+  payOrder: (order: Order) => void;
   startRestore: () => void;
-  clearResult: () => void;
 };
 
 /** Runs Pay and Restore, one at a time. */
@@ -46,8 +45,7 @@ export function useCheckoutActions(onPriceChange: () => void): CheckoutActions {
   return {
     runningAction,
     lastResult,
-    payOrder: (order, options) => runAction('pay', () => startCheckout(dependencies, order, options)),
+    payOrder: (order) => runAction('pay', () => startCheckout(dependencies, order)),
     startRestore: () => runAction('restore', () => restorePurchases(dependencies)),
-    clearResult: () => setLastResult(null),
   };
 }

@@ -2,7 +2,12 @@ import { router } from 'expo-router';
 import { usePurchases } from '@/hooks/use-purchases';
 import type { Purchase } from '@/persistence/purchase-store';
 import { isPendingEasypaisa } from '@/purchases/easypaisa-payment';
-import { describeLatestPurchase, STATUS_MESSAGES, type StatusMessage } from './status-messages';
+import {
+  describeEarlierPayment,
+  describeLatestPurchase,
+  STATUS_MESSAGES,
+  type StatusMessage,
+} from './status-messages';
 import { useCheckoutActions, type ActionName, type ActionResult } from './use-checkout-actions';
 import { usePaymentForm, type PaymentFormState } from './use-payment-form';
 import { usePrices } from './use-prices';
@@ -16,10 +21,7 @@ type CheckoutViewModel = {
   statusMessage: StatusMessage | null;
   runningAction: ActionName | null;
   isReceiptCodeOffered: boolean;
-  isRepeatSheetOpen: boolean;
   handlePay: () => void;
-  handleConfirmRepeat: () => void;
-  handleCancelRepeat: () => void;
   handleRestore: () => void;
   handleEnterReceiptCode: () => void;
   handleReloadPrices: () => void;
@@ -30,6 +32,7 @@ const UNRESTORED_RESULTS: ActionResult[] = ['nothingToRestore', 'stillUnconfirme
 function getStatusMessage(result: ActionResult | null, purchases: readonly Purchase[]): StatusMessage | null {
   switch (result) {
     case 'earlierPaymentPending':
+      return describeEarlierPayment(purchases) ?? describeLatestPurchase(purchases);
     case 'nothingToRestore':
     case 'offline':
     case 'priceChanged':
@@ -47,14 +50,14 @@ export function useCheckoutViewModel(): CheckoutViewModel {
   const purchases = usePurchases();
   const pendingPurchase = purchases.find(isPendingEasypaisa);
   const { prices, reloadPrices } = usePrices();
-  const { runningAction, lastResult, payOrder, startRestore, clearResult } = useCheckoutActions(reloadPrices);
+  const { runningAction, lastResult, payOrder, startRestore } = useCheckoutActions(reloadPrices);
   // A pending payment keeps its own amount, also when it resumes offline.
   const easypaisaAmount = pendingPurchase?.amount ?? prices?.easypaisaAmount ?? null;
   const form = usePaymentForm(prices?.storePrice ?? null, easypaisaAmount);
 
-  function submitForm(options: { isRepeatConfirmed: boolean }): void {
+  function handlePay(): void {
     const order = form?.validateOrder();
-    if (order) payOrder(order, options);
+    if (order) payOrder(order);
   }
 
   return {
@@ -65,10 +68,7 @@ export function useCheckoutViewModel(): CheckoutViewModel {
     statusMessage: runningAction || pendingPurchase ? null : getStatusMessage(lastResult, purchases),
     runningAction,
     isReceiptCodeOffered: lastResult !== null && UNRESTORED_RESULTS.includes(lastResult),
-    isRepeatSheetOpen: lastResult === 'needsConfirmation',
-    handlePay: () => submitForm({ isRepeatConfirmed: false }),
-    handleConfirmRepeat: () => submitForm({ isRepeatConfirmed: true }),
-    handleCancelRepeat: clearResult,
+    handlePay,
     handleRestore: startRestore,
     handleEnterReceiptCode: () => router.navigate('/remove-ads/receipt-code'),
     handleReloadPrices: reloadPrices,

@@ -1,7 +1,6 @@
 import { use, useRef, type ComponentRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { KeyboardVisibilityContext } from '@/contexts/keyboard-visibility-context';
@@ -21,10 +20,7 @@ export function Checkout(): ReactElement {
     statusMessage,
     runningAction,
     isReceiptCodeOffered,
-    isRepeatSheetOpen,
     handlePay,
-    handleConfirmRepeat,
-    handleCancelRepeat,
     handleRestore,
     handleEnterReceiptCode,
     handleReloadPrices,
@@ -100,15 +96,6 @@ export function Checkout(): ReactElement {
           />
         )}
       </View>
-      <ConfirmSheet
-        isOpen={isRepeatSheetOpen}
-        title="Pay again?"
-        description="Your last payment isn’t confirmed yet and could still go through. Pay again only if it wasn’t approved and no money left your account."
-        confirmTitle="Pay again"
-        cancelTitle="Wait"
-        onConfirm={handleConfirmRepeat}
-        onCancel={handleCancelRepeat}
-      />
     </>
   );
 }
