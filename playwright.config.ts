@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testMatch: '*.spec.ts' },
+    { name: 'benchmarks', testMatch: '*.benchmark.ts' },
     { name: 'screenshots-large', testMatch: '*.screenshots.ts', use: { deviceScaleFactor: 2 } },
     {
       name: 'screenshots-small',
