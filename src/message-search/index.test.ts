@@ -37,6 +37,22 @@ test.each([
   expect(searchTexts([UNRELATED_TEXT, expectedText], query)).toEqual([expectedText]);
 });
 
+test.each([
+  ['namaz', 'نماز'],
+  ['subah', 'صبح'],
+  ['khandan', 'خاندان'],
+  ['intezar', 'انتظار'],
+])('keeps the match after every key of "%s"', (word, expectedText) => {
+  const texts = ['نام', 'سب', 'کھا', 'خان', expectedText];
+  const queries = [...word].map((_, index) => word.slice(0, index + 1));
+
+  expect(queries.filter((query) => !searchTexts(texts, query).includes(expectedText))).toEqual([]);
+});
+
+test('ranks the typed word above a word that it only starts to spell', () => {
+  expect(searchTexts(['نماز', 'نام'], 'nam')).toEqual(['نام', 'نماز']);
+});
+
 test('requires every word of the query', () => {
   expect(searchTexts(['عید کب ہے', 'جمعہ مبارک'], 'eid mubarak')).toEqual([]);
 });

@@ -33,10 +33,17 @@ export function buildMessageIndex(messages: readonly QuickMessage[]): MessageInd
   return { messages, postingsByPrefix };
 }
 
+function getCandidatePostings({ postingsByPrefix }: MessageIndex, prefix: string): readonly Posting[] {
+  return postingsByPrefix.get(prefix.slice(0, MAX_KEY_LENGTH)) ?? [];
+}
+
 /** Returns the postings of the words that start with `prefix`. */
-export function findPostings({ postingsByPrefix }: MessageIndex, prefix: string): Posting[] {
-  const postings = postingsByPrefix.get(prefix.slice(0, MAX_KEY_LENGTH)) ?? [];
-  return postings.filter(({ word }) => word.startsWith(prefix));
+export function findPostings(index: MessageIndex, prefix: string): Posting[] {
+  return getCandidatePostings(index, prefix).filter(({ word }) => word.startsWith(prefix));
+}
+
+export function containsPrefix(index: MessageIndex, prefix: string): boolean {
+  return getCandidatePostings(index, prefix).some(({ word }) => word.startsWith(prefix));
 }
 
 export function containsWord(index: MessageIndex, word: string): boolean {

@@ -2,6 +2,7 @@ import { MAX_TOKEN_LENGTH } from '@/keyboard/engine/limits';
 import { containsUrduLetter } from '@/keyboard/engine/orthography';
 import type { UrduEngine } from '@/keyboard/engine/types';
 import { containsWord, findPostings, type MessageIndex } from './message-index';
+import { findUrduPrefixes } from './roman-prefixes';
 import { extractSearchWords } from './search-words';
 
 const CANDIDATE_COUNT = 10;
@@ -33,6 +34,10 @@ export function createQueryTerms(
     if (!phrase) continue;
     for (const term of terms.slice(end - phrase.tokenCount, end)) term.push(normalizeSpelling(phrase.text));
   }
+  // The last word may be half-typed even if it is also a whole word.
+  const lastIndex = words.length - 1;
+  if (ROMAN_TOKEN.test(words[lastIndex])) terms[lastIndex].push(...findUrduPrefixes(words[lastIndex], index));
+
   return terms.map((term) => [...new Set(term)].filter(Boolean));
 }
 
