@@ -10,7 +10,12 @@ export function ScreenHeader({ title, onBack = navigateBack, children }: ScreenH
   return (
     <View className="flex-row items-center py-2 pl-2 pr-3">
       <IconButton icon="chevron-back" label="Back" color="accentText" onPress={onBack} />
-      <Text role="heading" numberOfLines={1} className="flex-1 text-heading font-bold text-white">
+      <Text
+        role="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="flex-1 text-heading font-bold text-white"
+      >
         {title}
       </Text>
       {children}

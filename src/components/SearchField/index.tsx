@@ -16,7 +16,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         enterKeyHint="search"
         value={value}
         onChangeText={onChangeText}
-        className="min-w-0 flex-1 px-2.5"
+        className="min-w-0 flex-1 pl-2.5 pr-0"
       />
       {value !== '' && (
         <IconButton icon="close-circle" label="Clear search" color="muted" onPress={() => onChangeText('')} />

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '@tests/support/render-app';
+import { AccessibilityInfo } from 'react-native';
 
 async function fillForm(roman, urdu) {
   await renderApp('/learned-words');
@@ -27,6 +28,15 @@ test.each([
   await pressButton('Save');
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
+});
+
+test('announces an error to a screen reader', async () => {
+  await fillForm('', 'علی');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter how you spell it in Roman.');
 });
 
 test('asks before leaving with unsaved text', async () => {
