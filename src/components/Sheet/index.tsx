@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, Text, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, Text, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
@@ -18,6 +18,11 @@ const styles = css.create({
 /** A modal that slides up. It covers toasts and the in-app keyboard, so it must hold no text input. */
 export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+
+  // An open keyboard would cover the buttons, or put them under the navigation bar by zeroing `insets.bottom`.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   return (
     <Modal

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getListedTexts, renderWithMessages } from '@tests/support/quick-messages';
 import { pressButton } from '@tests/support/render-app';
+import { Keyboard } from 'react-native';
 
 async function enterText(text) {
   await fireEvent.changeText(screen.getByLabelText('Message'), text);
@@ -83,6 +84,16 @@ test('asks before leaving with unsaved text', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('closes the keyboard when it asks about unsaved text', async () => {
+  await renderWithMessages('/message/edit');
+  await enterText('سلام');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Back');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('leaves without asking when the text is unchanged', async () => {
