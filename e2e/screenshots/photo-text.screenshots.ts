@@ -6,6 +6,7 @@ import {
 } from '../../tests/support/photo-fixtures';
 import { expect, getButton, openApp, saveScreenshot, seedRecords, setDevSwitch, test } from '../support/app';
 import { addText, dragElement, openDraft, pickGalleryPhoto, selectLayer } from '../support/photo-text';
+import { seedUserMessages } from '../support/quick-messages';
 
 const COUPLET = 'ستاروں سے آگے جہاں اور بھی ہیں\nابھی عشق کے امتحاں اور بھی ہیں';
 
@@ -108,7 +109,8 @@ test('limits and failures', async ({ page }) => {
 });
 
 test('incoming message', async ({ page }) => {
-  await openApp(page, `/photo-text?text=${encodeURIComponent(createUrduText(1000))}`);
+  await seedUserMessages(page, [createUrduText(1000), COUPLET]);
+  await openApp(page, '/photo-text?messageId=seeded-0');
   await expect(page.getByText('Choose a picture for this text')).toBeVisible();
   await saveScreenshot(page, 'photo-start-incoming-text');
 
@@ -117,8 +119,9 @@ test('incoming message', async ({ page }) => {
   await expect(page.getByTestId('picture')).toBeVisible();
   await saveScreenshot(page, 'photo-editor-long-message');
 
-  await page.goto(`/photo-text?font=naskh&text=${encodeURIComponent(COUPLET)}`);
+  await page.goto('/photo-text?messageId=seeded-1');
   await getButton(page, 'Paper background').click();
   await selectLayer(page, COUPLET);
+  await page.getByRole('radio', { name: 'Naskh' }).click();
   await saveScreenshot(page, 'photo-editor-naskh');
 });

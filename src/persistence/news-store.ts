@@ -31,7 +31,7 @@ export type NewsStore = {
   subscribe: Subscribe;
 };
 
-function isExpired({ fetchedAt }: { fetchedAt: string }): boolean {
+export function isExpired({ fetchedAt }: { fetchedAt: string }): boolean {
   return differenceInHours(new Date(), fetchedAt) >= CACHE_LIFETIME_HOURS;
 }
 

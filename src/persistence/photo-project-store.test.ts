@@ -1,5 +1,5 @@
 import { createTestProject } from '@tests/support/photo-fixtures';
-import { PHOTO_PROJECT_STORE, selectDrafts } from './photo-project-store';
+import { PHOTO_PROJECT_STORE } from './photo-project-store';
 import { createMemoryStorage } from './storage/memory-storage';
 
 test('reads a saved project after a restart', () => {
@@ -27,6 +27,10 @@ test('counts only a background without text as blank', () => {
 test('lists the last edited draft first', () => {
   const older = createTestProject({ updatedAt: '2026-01-01T00:00:00.000Z' });
   const newer = createTestProject({ updatedAt: '2026-02-01T00:00:00.000Z' });
+  const storage = createMemoryStorage({
+    'v1:older': JSON.stringify(older),
+    'v1:newer': JSON.stringify(newer),
+  });
 
-  expect(selectDrafts([older, newer])).toEqual([newer, older]);
+  expect(PHOTO_PROJECT_STORE.createStore(storage).getProjects()).toEqual([newer, older]);
 });

@@ -1,12 +1,12 @@
 import { photoProjectSchema, type PhotoProject } from '@/photo-text/project';
 import type { Subscribe } from '@/utils/change-emitter';
-import { createRecordCollection } from './record-collection';
+import { compareNewestFirst, createRecordCollection } from './record-collection';
 import type { KeyValueStorage } from './storage/key-value-storage';
 import type { StoreDefinition } from './store-registry';
 
 export type PhotoProjectStore = {
   getProject: (id: string) => PhotoProject | undefined;
-  /** Returns the same array until a project changes. */
+  /** Returns the projects, last edited first, as the same array until one changes. */
   getProjects: () => readonly PhotoProject[];
   saveProject: (project: Omit<PhotoProject, 'updatedAt'>) => void;
   deleteProject: (id: string) => void;
@@ -15,19 +15,14 @@ export type PhotoProjectStore = {
 };
 
 /** A background with no text holds nothing of the user's. */
-function isBlankProject({ sourceUri, layers }: PhotoProject): boolean {
+export function isBlankProject({ sourceUri, layers }: PhotoProject): boolean {
   return sourceUri === null && layers.length === 0;
 }
 
-/** Returns the projects that are worth reopening, last edited first. */
-export function selectDrafts(projects: readonly PhotoProject[]): PhotoProject[] {
-  return projects
-    .filter((project) => !isBlankProject(project))
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
-}
-
 function createPhotoProjectStore(storage: KeyValueStorage): PhotoProjectStore {
-  const records = createRecordCollection(storage, photoProjectSchema);
+  const records = createRecordCollection(storage, photoProjectSchema, (first, second) =>
+    compareNewestFirst(first.updatedAt, second.updatedAt),
+  );
 
   return {
     getProject: records.getRecord,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BUILT_IN_MESSAGES, BUILT_IN_MESSAGES_BY_CATEGORY } from '@/constants/built-in-messages';
 import type { Subscribe } from '@/utils/change-emitter';
-import { createRecordCollection } from './record-collection';
+import { compareNewestFirst, createRecordCollection } from './record-collection';
 import type { KeyValueStorage } from './storage/key-value-storage';
 import type { StoreDefinition } from './store-registry';
 
@@ -74,22 +74,10 @@ function assertNotBuiltIn(id: string): void {
   if (BUILT_IN_MESSAGES_BY_ID.has(id)) throw new Error(`Message "${id}" is built in and read-only.`);
 }
 
-/** UTC timestamps sort as strings, which is much faster than parsing them. */
-function compareNewestFirst(first: UserMessage, second: UserMessage): number {
-  if (first.createdAt === second.createdAt) return 0;
-  return first.createdAt > second.createdAt ? -1 : 1;
-}
-
 function createQuickMessageStore(storage: KeyValueStorage): QuickMessageStore {
-  const records = createRecordCollection(storage, userMessageSchema);
-  let sortedMessages: readonly UserMessage[] | null = null;
-  records.subscribe(() => {
-    sortedMessages = null;
-  });
-
-  function getUserMessages(): readonly UserMessage[] {
-    return (sortedMessages ??= [...records.getRecords()].sort(compareNewestFirst));
-  }
+  const records = createRecordCollection(storage, userMessageSchema, (first, second) =>
+    compareNewestFirst(first.createdAt, second.createdAt),
+  );
 
   function writeMessage(message: UserMessage): void {
     assertNotBuiltIn(message.id);
@@ -99,8 +87,8 @@ function createQuickMessageStore(storage: KeyValueStorage): QuickMessageStore {
   return {
     getMessage: (id) => BUILT_IN_MESSAGES_BY_ID.get(id) ?? records.getRecord(id),
     getMessages: (category) =>
-      category === 'mine' ? getUserMessages() : BUILT_IN_MESSAGES_BY_CATEGORY[category],
-    getUserMessages,
+      category === 'mine' ? records.getRecords() : BUILT_IN_MESSAGES_BY_CATEGORY[category],
+    getUserMessages: records.getRecords,
     saveMessage(id, text) {
       const updatedAt = new Date().toISOString();
       const createdAt = records.getRecord(id)?.createdAt ?? updatedAt;

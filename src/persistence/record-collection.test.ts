@@ -69,6 +69,18 @@ test('returns the same array while nothing changes', () => {
   expect(collection.getRecords()).toBe(collection.getRecords());
 });
 
+test('sorts a saved record into the list', () => {
+  const storage = createMemoryStorage({ 'v1:b': '{"text":"b"}' });
+  const collection = createRecordCollection(storage, noteSchema, (first, second) =>
+    first.text.localeCompare(second.text),
+  );
+  collection.getRecords();
+
+  collection.saveRecord('a', { text: 'a' });
+
+  expect(collection.getRecords()).toEqual([{ text: 'a' }, { text: 'b' }]);
+});
+
 test('notifies a subscriber of a save', () => {
   const collection = createRecordCollection(createMemoryStorage(), noteSchema);
   const listener = jest.fn();

@@ -12,7 +12,7 @@ const BACKUP_KEY_PREFIX = 'unreadable:';
 /** Validated records, stored one per key so that a write serializes only the changed record. */
 export type RecordCollection<Value> = {
   getRecord: (id: string) => Value | undefined;
-  /** Returns the same array until the collection changes. The order is unspecified. */
+  /** Returns the same array until the collection changes, sorted by `compareRecords` if there is one. */
   getRecords: () => readonly Value[];
   /** Throws a `ZodError` and stores nothing if `value` does not match the schema. */
   saveRecord: (id: string, value: Value) => void;
@@ -25,10 +25,16 @@ export type RecordCollection<Value> = {
 export function createRecordCollection<Value>(
   storage: KeyValueStorage,
   schema: ZodType<Value>,
+  compareRecords?: (first: Value, second: Value) => number,
 ): RecordCollection<Value> {
   const recordsById = readValidRecords(storage, schema);
   const { subscribe, emitChange } = createChangeEmitter();
   let snapshot: readonly Value[] | null = null;
+
+  function createSnapshot(): Value[] {
+    const records = [...recordsById.values()];
+    return compareRecords ? records.sort(compareRecords) : records;
+  }
 
   function publishChange(): void {
     snapshot = null;
@@ -37,7 +43,7 @@ export function createRecordCollection<Value>(
 
   return {
     getRecord: (id) => recordsById.get(id),
-    getRecords: () => (snapshot ??= [...recordsById.values()]),
+    getRecords: () => (snapshot ??= createSnapshot()),
     saveRecord(id, value) {
       const record = schema.parse(value);
       const key = RECORD_KEY_PREFIX + id;
@@ -58,6 +64,12 @@ export function createRecordCollection<Value>(
     },
     subscribe,
   };
+}
+
+/** Orders UTC timestamps in ISO format. Comparing them as strings is much faster than parsing them. */
+export function compareNewestFirst(firstTimestamp: string, secondTimestamp: string): number {
+  if (firstTimestamp === secondTimestamp) return 0;
+  return firstTimestamp > secondTimestamp ? -1 : 1;
 }
 
 function readValidRecords<Value>(storage: KeyValueStorage, schema: ZodType<Value>): Map<string, Value> {

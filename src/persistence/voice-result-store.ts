@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Subscribe } from '@/utils/change-emitter';
-import { createRecordCollection } from './record-collection';
+import { compareNewestFirst, createRecordCollection } from './record-collection';
 import type { KeyValueStorage } from './storage/key-value-storage';
 import type { StoreDefinition } from './store-registry';
 
@@ -30,24 +30,16 @@ export type VoiceResultStore = {
 };
 
 function createVoiceResultStore(storage: KeyValueStorage): VoiceResultStore {
-  const records = createRecordCollection(storage, voiceResultSchema);
-  let sortedResults: readonly VoiceResult[] | null = null;
-  records.subscribe(() => {
-    sortedResults = null;
-  });
-
-  function getResults(): readonly VoiceResult[] {
-    return (sortedResults ??= [...records.getRecords()].sort(
-      (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-    ));
-  }
+  const records = createRecordCollection(storage, voiceResultSchema, (first, second) =>
+    compareNewestFirst(first.createdAt, second.createdAt),
+  );
 
   return {
     getResult: records.getRecord,
-    getResults,
+    getResults: records.getRecords,
     saveResult(result) {
       records.saveRecord(result.id, result);
-      const otherResults = getResults().filter(({ id }) => id !== result.id);
+      const otherResults = records.getRecords().filter(({ id }) => id !== result.id);
       for (const { id } of otherResults.slice(MAX_VOICE_RESULT_COUNT - 1)) records.deleteRecord(id);
     },
     deleteResult: records.deleteRecord,

@@ -34,7 +34,7 @@ export type StageBox = Point & Size & { rotationDeg: number };
 export type HandleName = 'delete' | 'resize';
 export type Hit = { frame: LayerFrame; part: HandleName | 'body' };
 
-export function getSelectedFrame(scene: Scene): LayerFrame | undefined {
+function getSelectedFrame(scene: Scene): LayerFrame | undefined {
   'worklet';
   return scene.frames.find((frame) => frame.id === scene.selectedId);
 }

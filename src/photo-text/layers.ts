@@ -1,6 +1,7 @@
 import type { UrduFont } from '@/styles/urdu-fonts';
+import { countCharacters } from '@/utils/count-characters';
 import { clampValue, type Size } from './geometry';
-import { countCharacters, MAX_LAYER_CHARACTERS } from './limits';
+import { MAX_LAYER_CHARACTERS } from './limits';
 import { getContrastingColor, LIGHT_TEXT_COLOR } from './palette';
 import type { Backdrop, LayerChanges, TextLayer } from './project';
 import { chooseWrapWidthEm, estimateBlockSizeEm, getFittedSize, getSizeRange } from './text-fitting';

@@ -8,8 +8,8 @@ export async function renderWithMessages(url, textsById: Record<string, string> 
   const services = createTestServices({ textSharing });
   const store = services.stores.getStore(QUICK_MESSAGE_STORE);
   for (const [id, text] of Object.entries(textsById)) store.saveMessage(id, text);
-  const app = await renderApp(url, services);
-  return { store, textSharing, getSearchParams: () => app.getSearchParams() };
+  await renderApp(url, services);
+  return { store, textSharing, stores: services.stores };
 }
 
 export function getListedTexts() {

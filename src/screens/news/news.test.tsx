@@ -8,6 +8,7 @@ const HEADLINE = {
   publishedAt: '2025-01-05T08:00:00Z',
 };
 const FIVE_MINUTES_MS = 300_000;
+const DAY_MS = 86_400_000;
 
 let getNews;
 let services;
@@ -118,6 +119,19 @@ test('shows the saved-at banner when the connection drops within five minutes', 
   await pressButton('Refresh');
 
   expect(screen.getByText(/Saved at \d/)).toBeOnTheScreen();
+});
+
+test('hides a story 48 hours after it was fetched', async () => {
+  await renderApp('/news', services);
+  jest.setSystemTime(Date.now() + DAY_MS);
+  getNews.mockResolvedValue([{ ...HEADLINE, title: 'دوسری خبر', link: 'https://example.com/b' }]);
+  await pressButton('Refresh');
+  jest.setSystemTime(Date.now() + DAY_MS);
+  disconnectServer();
+
+  await pressButton('Refresh');
+
+  expect(screen.getByRole('link')).toHaveTextContent(/دوسری خبر/);
 });
 
 test('does not throttle a refresh after a failure', async () => {

@@ -6,7 +6,7 @@ import { useToast } from '@/contexts/toast-context';
 import { useForegroundListener } from '@/hooks/use-foreground-listener';
 import { useStore } from '@/hooks/use-store';
 import { useWebBrowser } from '@/hooks/use-web-browser';
-import { NEWS_STORE, type NewsItem } from '@/persistence/news-store';
+import { isExpired, NEWS_STORE, type NewsItem } from '@/persistence/news-store';
 import { formatClockTime, formatTimeAgo } from '@/utils/format-time';
 import { refreshNews, type RefreshResult } from './refresh-news';
 
@@ -37,6 +37,8 @@ export function useNewsViewModel(): NewsViewModel {
   );
   const [refreshingCategory, setRefreshingCategory] = useState<NewsCategory | null>(null);
   const feed = useSyncExternalStore(newsStore.subscribe, () => newsStore.getFeed(category));
+  // An item that an earlier refresh fetched expires before its feed does.
+  const items = feed?.items.filter((item) => !isExpired(item)) ?? [];
   const hasFailed = resultsByCategory[category] === 'failed';
   const isRefreshing = refreshingCategory === category;
 
@@ -70,9 +72,9 @@ export function useNewsViewModel(): NewsViewModel {
 
   return {
     category,
-    stories: feed?.items.map((item) => ({ ...item, timeAgo: formatTimeAgo(item.publishedAt) })) ?? [],
+    stories: items.map((item) => ({ ...item, timeAgo: formatTimeAgo(item.publishedAt) })),
     emptyReason: getEmptyReason(),
-    savedAt: hasFailed && feed?.items.length ? formatClockTime(feed.fetchedAt) : null,
+    savedAt: hasFailed && feed && items.length > 0 ? formatClockTime(feed.fetchedAt) : null,
     isRefreshing,
     handleCategoryChange: setCategory,
     handleRefresh,

@@ -3,6 +3,7 @@ import { advanceFrames, renderEditor } from '@tests/support/photo-device';
 import { createTestLayers, createUrduText } from '@tests/support/photo-fixtures';
 import { pressButton } from '@tests/support/render-app';
 import { router } from 'expo-router';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { LayerText } from '@/components/LayerText';
@@ -84,6 +85,15 @@ test('asks before the back button discards typed text', async () => {
   await act(() => router.back());
 
   expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
+test('closes the style sheet on the Android back button', async () => {
+  await renderEditor();
+  await fireGesture('tap', CENTER);
+
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  expect(screen.getByText('Tap a text to style it')).toBeOnTheScreen();
 });
 
 test.each(['Add text', 'Duplicate'])('explains the layer limit on %s', async (buttonName) => {

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useReducer, useRef, useState } from 'react';
 import { useToast } from '@/contexts/toast-context';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useStore } from '@/hooks/use-store';
 import { PHOTO_PROJECT_STORE } from '@/persistence/photo-project-store';
 import { createEditorState, reduceEditorState } from '@/photo-text/editor-state';
@@ -65,6 +66,8 @@ export function usePhotoEditorViewModel(project: PhotoProject): PhotoEditorViewM
     (id, changes, mergeKey) => dispatch({ type: 'change', id, changes, mergeKey }),
     [],
   );
+
+  useBackButton(selectedId !== null && textEntry === undefined, () => handleSelectLayer(null));
 
   function explainLayerLimit(): void {
     showToast({

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Notice } from '@/components/Notice';
 import { ProgressOverlay } from '@/components/ProgressOverlay';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { MAX_INCOMING_CHARACTERS } from '@/photo-text/limits';
 import { BackgroundPicker } from './components/BackgroundPicker';
 import { DraftList } from './components/DraftList';
 import { ImportNotice } from './components/ImportNotice';
@@ -18,7 +16,6 @@ export function PhotoStartScreen(): ReactElement {
   const {
     incomingText,
     incomingFont,
-    isIncomingTextTooLong,
     isImporting,
     importProblem,
     backgroundFormat,
@@ -41,13 +38,6 @@ export function PhotoStartScreen(): ReactElement {
       <ScreenScrollView>
         {incomingText !== '' && (
           <IncomingTextCard text={incomingText} font={incomingFont} onDismiss={handleDismissIncomingText} />
-        )}
-        {isIncomingTextTooLong && (
-          <Notice
-            icon="alert-circle-outline"
-            color="warning"
-            message={`That text is too long for a picture. The limit is ${MAX_INCOMING_CHARACTERS.toLocaleString('en')} characters.`}
-          />
         )}
         <View className="flex-row gap-3">
           <SourceTile

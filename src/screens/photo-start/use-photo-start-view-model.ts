@@ -3,22 +3,22 @@ import { useMemo, useState, useSyncExternalStore } from 'react';
 import { useServices } from '@/contexts/services-context';
 import { useToast } from '@/contexts/toast-context';
 import { useStore } from '@/hooks/use-store';
-import { PHOTO_PROJECT_STORE, selectDrafts } from '@/persistence/photo-project-store';
+import { isBlankProject, PHOTO_PROJECT_STORE } from '@/persistence/photo-project-store';
+import { QUICK_MESSAGE_STORE } from '@/persistence/quick-message-store';
 import { createLayers } from '@/photo-text/layers';
-import { countCharacters, MAX_INCOMING_CHARACTERS } from '@/photo-text/limits';
 import { BACKGROUND_SIZES, type Background, type BackgroundFormat } from '@/photo-text/palette';
 import type { Backdrop, PhotoProject } from '@/photo-text/project';
 import { deletePhoto } from '@/services/photos/import-photo';
 import type { UrduFont } from '@/styles/urdu-fonts';
 import type { Subscribe } from '@/utils/change-emitter';
 import { createId } from '@/utils/create-id';
+import { getMessageFont } from '@/utils/message-font';
 import { usePhotoImport, type PhotoImport } from './use-photo-import';
 
 type PhotoStartViewModel = PhotoImport & {
-  /** The text from another screen that the next picture starts with. Empty for none. */
+  /** The text of the message that the next picture starts with. Empty for none. */
   incomingText: string;
   incomingFont: UrduFont;
-  isIncomingTextTooLong: boolean;
   backgroundFormat: BackgroundFormat;
   drafts: PhotoProject[];
   isConfirmingDelete: boolean;
@@ -38,23 +38,23 @@ const subscribeToNothing: Subscribe = () => () => {};
 function useDrafts(): PhotoProject[] {
   const { subscribe, getProjects } = useStore(PHOTO_PROJECT_STORE);
   const projects = useSyncExternalStore(useIsFocused() ? subscribe : subscribeToNothing, getProjects);
-  return useMemo(() => selectDrafts(projects), [projects]);
+  return useMemo(() => projects.filter((project) => !isBlankProject(project)), [projects]);
 }
 
 export function usePhotoStartViewModel(): PhotoStartViewModel {
   const { photos, system } = useServices();
   const store = useStore(PHOTO_PROJECT_STORE);
+  const messageStore = useStore(QUICK_MESSAGE_STORE);
   const showToast = useToast();
   const navigation = useNavigation();
-  const params = useLocalSearchParams();
+  // The route carries an id because the router decodes a parameter twice, which would alter `%20` in a text.
+  const { messageId = '' } = useLocalSearchParams<{ messageId?: string }>();
   const drafts = useDrafts();
   const [backgroundFormat, setBackgroundFormat] = useState<BackgroundFormat>('square');
   const [draftToDelete, setDraftToDelete] = useState<PhotoProject | null>(null);
 
-  const textParam = String(params.text ?? '').trim();
-  const isIncomingTextTooLong = countCharacters(textParam) > MAX_INCOMING_CHARACTERS;
-  const text = isIncomingTextTooLong ? '' : textParam;
-  const font = params.font === 'naskh' ? 'naskh' : 'nastaliq';
+  const text = messageStore.getMessage(messageId)?.text ?? '';
+  const font = getMessageFont(text);
 
   function openProject(id: string): void {
     // The user may have left during an import.
@@ -92,11 +92,10 @@ export function usePhotoStartViewModel(): PhotoStartViewModel {
     ...usePhotoImport(startProject),
     incomingText: text,
     incomingFont: font,
-    isIncomingTextTooLong,
     backgroundFormat,
     drafts,
     isConfirmingDelete: draftToDelete !== null,
-    handleDismissIncomingText: () => router.setParams({ text: undefined, font: undefined }),
+    handleDismissIncomingText: () => router.setParams({ messageId: undefined }),
     handleBackgroundFormatChange: setBackgroundFormat,
     handlePickBackground,
     handleOpenDraft: ({ id }) => openProject(id),

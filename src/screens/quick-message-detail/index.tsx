@@ -57,7 +57,7 @@ export function QuickMessageDetailScreen(): ReactElement {
             icon="image-outline"
             title="Put on a photo"
             description="Make a card or a status"
-            onPress={() => handlePutOnPhoto(message.text)}
+            onPress={handlePutOnPhoto}
           />
           <SettingRow
             icon="duplicate-outline"

@@ -4,13 +4,12 @@ import { useToast } from '@/contexts/toast-context';
 import { useStore } from '@/hooks/use-store';
 import { useTextSharing } from '@/hooks/use-text-sharing';
 import { QUICK_MESSAGE_STORE, type QuickMessage } from '@/persistence/quick-message-store';
-import { getMessageFont } from '@/utils/message-font';
 
 type QuickMessageDetailViewModel = {
   message: QuickMessage | undefined;
   handleCopy: (text: string) => void;
   handleShare: (text: string) => void;
-  handlePutOnPhoto: (text: string) => void;
+  handlePutOnPhoto: () => void;
   handleEdit: () => void;
   handleEditAsCopy: () => void;
   handleDelete: () => void;
@@ -45,8 +44,7 @@ export function useQuickMessageDetailViewModel(): QuickMessageDetailViewModel {
     message: storedMessage ?? deletedMessage,
     handleCopy: copyText,
     handleShare: shareText,
-    handlePutOnPhoto: (text) =>
-      router.navigate({ pathname: '/photo-text', params: { text, font: getMessageFont(text) } }),
+    handlePutOnPhoto: () => router.navigate({ pathname: '/photo-text', params: { messageId: id } }),
     handleEdit: () => router.navigate({ pathname: '/message/edit', params: { messageId: id } }),
     handleEditAsCopy: () => router.navigate({ pathname: '/message/edit', params: { sourceId: id } }),
     handleDelete,

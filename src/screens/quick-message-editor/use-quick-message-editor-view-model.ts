@@ -9,6 +9,7 @@ import {
   QUICK_MESSAGE_STORE,
   type QuickMessageStore,
 } from '@/persistence/quick-message-store';
+import { countCharacters } from '@/utils/count-characters';
 import { createId } from '@/utils/create-id';
 import { navigateBack } from '@/utils/navigate-back';
 
@@ -20,8 +21,7 @@ type Draft = { id: string; isNew: boolean; title: string; initialText: string };
 type QuickMessageEditorViewModel = {
   title: string;
   text: string;
-  counterText: string;
-  isTooLong: boolean;
+  maxCharacterCount: number;
   error: string | undefined;
   discardConfirmation: DiscardConfirmation;
   handleTextChange: (text: string) => void;
@@ -47,8 +47,7 @@ export function useQuickMessageEditorViewModel(): QuickMessageEditorViewModel {
   const { discardConfirmation, allowNavigation } = useDiscardConfirmation(text.trim() !== draft.initialText);
 
   const validation = messageTextSchema.safeParse(text);
-  const characterCount = [...text.trim()].length;
-  const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
+  const isTooLong = countCharacters(text.trim()) > MAX_MESSAGE_LENGTH;
 
   function handleSave(): void {
     setIsSubmitted(true);
@@ -68,8 +67,7 @@ export function useQuickMessageEditorViewModel(): QuickMessageEditorViewModel {
   return {
     title: draft.title,
     text,
-    counterText: `${characterCount.toLocaleString('en')} / ${MAX_MESSAGE_LENGTH.toLocaleString('en')}`,
-    isTooLong,
+    maxCharacterCount: MAX_MESSAGE_LENGTH,
     error: isSubmitted || isTooLong ? validation.error?.issues[0].message : undefined,
     discardConfirmation,
     handleTextChange: setText,

@@ -74,6 +74,8 @@ export function LayerStyleSheet({
         animateOnMount={false}
         enableDynamicSizing={false}
         enableOverDrag={false}
+        // Removes the padding that the sheet keeps below its content for an over-drag.
+        overDragResistanceFactor={0}
         enablePanDownToClose
         // A pan on the content would take the sliders' drags.
         enableContentPanningGesture={false}
@@ -82,7 +84,8 @@ export function LayerStyleSheet({
         onClose={onClose}
       >
         {layer && (
-          <>
+          // On Android, the canvas's gestures would receive the touches on a view without a background.
+          <View className="flex-1 bg-surface">
             <View className="flex-row pr-3">
               <View className="flex-1">
                 <ChipTabs tabs={TABS} selectedValue={tab} onSelect={setTab} />
@@ -97,7 +100,7 @@ export function LayerStyleSheet({
                 onChange={(changes, mergeKey) => onChange(layer.id, changes, mergeKey)}
               />
             </ScrollView>
-          </>
+          </View>
         )}
       </BottomSheet>
     </View>

@@ -1,13 +1,14 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Text, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { DiscardSheet } from '@/components/DiscardSheet';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { UrduTextInput } from '@/components/UrduTextInput';
-import { countCharacters, isValidLayerText, MAX_LAYER_CHARACTERS } from '@/photo-text/limits';
+import { TextArea } from '@/components/TextArea';
+import { isValidLayerText, MAX_LAYER_CHARACTERS } from '@/photo-text/limits';
 import type { UrduFont } from '@/styles/urdu-fonts';
+import { countCharacters } from '@/utils/count-characters';
 
 type TextEntryFormProps = {
   initialText: string;
@@ -16,17 +17,15 @@ type TextEntryFormProps = {
   onClose: () => void;
 };
 
+const TOO_LONG_MESSAGE = `One text holds up to ${MAX_LAYER_CHARACTERS} characters. Add the rest as another text.`;
+
 /** Covers the editor. It is not a modal, which would hide the in-app keyboard. */
 export function TextEntryForm({ initialText, font, onSubmit, onClose }: TextEntryFormProps): ReactElement {
   const [inputText, setInputText] = useState(initialText);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const text = inputText.trim();
-  const characterCount = countCharacters(text);
-  const isTooLong = characterCount > MAX_LAYER_CHARACTERS;
-  const captionClass = `text-caption ${isTooLong ? 'text-danger' : 'text-muted'}`;
 
   function handleBack(): void {
-    Keyboard.dismiss();
     if (text === initialText) onClose();
     else setIsConfirmingDiscard(true);
   }
@@ -40,30 +39,16 @@ export function TextEntryForm({ initialText, font, onSubmit, onClose }: TextEntr
         <ScreenHeader title={initialText === '' ? 'Add text' : 'Edit text'} onBack={handleBack}>
           <Chip title="Done" isFilled disabled={!isValidLayerText(text)} onPress={() => onSubmit(text)} />
         </ScreenHeader>
-        <View className="flex-1 gap-2 px-5 pb-3">
-          <View
-            className={`max-h-96 flex-1 overflow-hidden rounded-card border bg-card ${isTooLong ? 'border-danger' : 'border-accent'}`}
-          >
-            <UrduTextInput
-              autoFocus
-              multiline
-              aria-label="Text on the picture"
-              placeholder="یہاں لکھیں"
-              font={font}
-              style={{ flex: 1, textAlignVertical: 'top' }}
-              value={inputText}
-              onChangeText={setInputText}
-            />
-          </View>
-          <View className="flex-row gap-3">
-            <Text aria-live="polite" className={`flex-1 ${captionClass}`}>
-              {isTooLong
-                ? `One text holds up to ${MAX_LAYER_CHARACTERS} characters. Add the rest as another text.`
-                : 'Try typing “eid mubarak”.'}
-            </Text>
-            <Text className={captionClass}>{`${characterCount} / ${MAX_LAYER_CHARACTERS}`}</Text>
-          </View>
-        </View>
+        <TextArea
+          label="Text on the picture"
+          placeholder="یہاں لکھیں"
+          font={font}
+          value={inputText}
+          maxCharacterCount={MAX_LAYER_CHARACTERS}
+          hint="Try typing “eid mubarak”."
+          error={countCharacters(text) > MAX_LAYER_CHARACTERS ? TOO_LONG_MESSAGE : undefined}
+          onChangeText={setInputText}
+        />
       </Screen>
       <DiscardSheet
         isOpen={isConfirmingDiscard}
