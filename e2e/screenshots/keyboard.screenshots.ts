@@ -62,7 +62,10 @@ test('modes, pages and field types', async ({ page }) => {
   await saveScreenshot(page, 'keyboard-digits');
   await setDevSwitch(page, 'platform', 'ios');
   await focusField(page, 'Web address');
-  await capturePopup(page, '.', 'keyboard-url-ios');
+  await capturePopup(page, '.', 'keyboard-ios-url');
+  await captureAfterTap(page, 'Voice input', 'keyboard-ios-voice');
+  await tapKey(page, 'Got it');
+  await captureAfterTap(page, 'Keyboard settings', 'keyboard-ios-settings');
 });
 
 test('panels', async ({ page }) => {
@@ -101,4 +104,12 @@ test('the in-app keyboard and landscape', async ({ page }) => {
   await saveScreenshot(page, 'keyboard-landscape');
   await tapKey(page, 'Switch language');
   await capturePopup(page, 'ب', 'keyboard-landscape-popup');
+  await captureAfterTap(page, 'Emoji', 'keyboard-landscape-emoji');
+  await captureAfterTap(page, 'Search emoji', 'keyboard-landscape-emoji-search');
+  await tapKey(page, 'Back to emoji');
+  await tapKey(page, 'Letters');
+  await captureAfterTap(page, 'Quick messages', 'keyboard-landscape-messages');
+  await setDevSwitch(page, 'platform', 'ios');
+  await focusField(page, 'Takhti writes');
+  await captureAfterTap(page, 'Voice input', 'keyboard-landscape-ios-voice');
 });

@@ -1,4 +1,5 @@
-import { useEffect, useState, useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useMemo, useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { KeyboardDock } from '@/components/InAppKeyboard/KeyboardDock';
 import { useServices } from '@/contexts/services-context';
 import { createHostedController } from '@/keyboard/view/create-hosted-controller';
@@ -29,16 +30,28 @@ function showKeyboardPicker(): void {
   });
 }
 
+/** An iOS keyboard has no microphone and cannot open the app. */
+const HOST_OVERRIDES_BY_PLATFORM = {
+  android: { showKeyboardPicker },
+  ios: { showKeyboardPicker, supportsVoice: false, openSettings: undefined },
+};
+
 /** While Takhti is the selected keyboard, docks the real keyboard view under any focused text field. */
 export function FakeSystemKeyboard({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
-  const [controller] = useState(() => createHostedController(services, { showKeyboardPicker }));
   const status = useSyncExternalStore(keyboardStatusSwitch.subscribe, keyboardStatusSwitch.getValue);
   const platform = useSyncExternalStore(platformSwitch.subscribe, platformSwitch.getValue);
   const systemTheme = useSyncExternalStore(systemThemeSwitch.subscribe, systemThemeSwitch.getValue);
   const orientation = useSyncExternalStore(orientationSwitch.subscribe, orientationSwitch.getValue);
   const focusedField = useFocusedField();
+  const controller = useMemo(
+    () => createHostedController(services, HOST_OVERRIDES_BY_PLATFORM[platform]),
+    [services, platform],
+  );
   usePhoneFocusRules();
+
+  // The view reports its width to a controller only when it mounts.
+  useEffect(() => platformSwitch.subscribe(() => Keyboard.dismiss()), []);
 
   useEffect(() => {
     controller.updateViewport({

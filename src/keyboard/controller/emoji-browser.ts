@@ -39,8 +39,16 @@ export class EmojiBrowser {
     return { type: 'emojiSearch', query, results: this.createCells(emojiList) };
   }
 
+  /** Returns the default form of `emoji` and then its skin tones, or no cells if it has no skin tones. */
   getSkinToneCells(emoji: string): GridCell[] {
-    return this.createCells(this.getCatalog().getSkinToneVariants(emoji));
+    const catalog = this.getCatalog();
+    const variants = catalog.getSkinToneVariants(emoji);
+    if (variants.length === 0) return [];
+    // A recent emoji can already have a skin tone.
+    const defaultEmoji = catalog.categories
+      .flatMap((category) => category.emoji)
+      .find((other) => catalog.getSkinToneVariants(other)[0] === variants[0]);
+    return this.createCells([defaultEmoji ?? emoji, ...variants]);
   }
 
   private getCatalog(): EmojiCatalog {

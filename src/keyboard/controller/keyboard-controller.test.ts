@@ -71,6 +71,14 @@ test('returns to the letters on the space after a symbol', async () => {
   expect(keyboard.getFieldText()).toBe('% a');
 });
 
+test('returns to the letters after an apostrophe', async () => {
+  const keyboard = await createPlainKeyboard();
+
+  await keyboard.tapControls('i', 'Symbols', "'", 'm');
+
+  expect(keyboard.getFieldText()).toBe("i'm");
+});
+
 test('stores brackets in logical order in Urdu', async () => {
   const keyboard = await createTouchKeyboard({ mode: 'urdu' });
 

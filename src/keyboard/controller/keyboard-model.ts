@@ -125,6 +125,7 @@ export class KeyboardModel {
     this.commands.sendCharacter(text, shiftedText, this.shiftKey.getMode());
     this.shiftKey.handleEdit();
     this.hasTypedOnPage = true;
+    if (text === "'") this.leaveSymbolPage();
   }
 
   private sendEdit(command: TypingCommand): void {
@@ -143,7 +144,7 @@ export class KeyboardModel {
     if (this.panels.getPanel()?.type !== 'emojiSearch') this.panels.closePanel();
   }
 
-  /** A separator after a symbol is usually followed by a word. */
+  /** Letters usually follow an apostrophe, or a separator after a symbol. */
   private leaveSymbolPage(): void {
     const isSymbolPage = this.page === 'symbols' || this.page === 'moreSymbols';
     if (isSymbolPage && this.hasTypedOnPage) this.page = 'letters';

@@ -5,9 +5,11 @@ const ROW_COUNT = 4;
 const UNITS_PER_ROW = 10;
 const SIDE_PADDING = 3;
 const KEY_GAP = 5;
+/** The minimum size of a touch target. */
+const HEADER_ROW_HEIGHT = 44;
 
-const PORTRAIT = { stripHeight: 38, candidateHeight: 48, rowHeight: 54, rowGap: 8, bottomPadding: 4 };
-const LANDSCAPE = { stripHeight: 42, candidateHeight: 42, rowHeight: 38, rowGap: 5, bottomPadding: 2 };
+const PORTRAIT = { rowHeight: 54, rowGap: 8, bottomPadding: 4 };
+const LANDSCAPE = { rowHeight: 38, rowGap: 5, bottomPadding: 2 };
 
 /** In landscape the candidates take this share of the strip's row, between the preview and the toolbar. */
 const LANDSCAPE_CANDIDATE_SHARE = 0.5;
@@ -37,14 +39,12 @@ export type PositionedKey = {
 };
 
 export function getKeyboardGeometry(width: number, isLandscape: boolean): KeyboardGeometry {
-  const { stripHeight, candidateHeight, rowHeight, rowGap, bottomPadding } = isLandscape
-    ? LANDSCAPE
-    : PORTRAIT;
-  const stripFrame = { x: 0, y: 0, width, height: stripHeight };
+  const { rowHeight, rowGap, bottomPadding } = isLandscape ? LANDSCAPE : PORTRAIT;
+  const stripFrame = { x: 0, y: 0, width, height: HEADER_ROW_HEIGHT };
   const candidatesFrame = isLandscape
     ? insetFrame(stripFrame, (width * (1 - LANDSCAPE_CANDIDATE_SHARE)) / 2, 0)
-    : { x: SIDE_PADDING, y: stripHeight, width: width - 2 * SIDE_PADDING, height: candidateHeight };
-  const headerHeight = candidatesFrame.y + candidateHeight;
+    : { x: SIDE_PADDING, y: HEADER_ROW_HEIGHT, width: width - 2 * SIDE_PADDING, height: HEADER_ROW_HEIGHT };
+  const headerHeight = candidatesFrame.y + HEADER_ROW_HEIGHT;
   return {
     width,
     height: headerHeight + ROW_COUNT * rowHeight + bottomPadding,

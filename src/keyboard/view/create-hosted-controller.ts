@@ -1,10 +1,11 @@
 import type { Services } from '@/services/services';
 import { createKeyboardController, type KeyboardController, type KeyboardHost } from '../controller';
 
-type HostActions = Pick<KeyboardHost, 'showKeyboardPicker' | 'hideKeyboard'>;
-
 /** Creates a controller for a `KeyboardView` in the app's process, which shares its engines and stores. */
-export function createHostedController(services: Services, hostActions: HostActions): KeyboardController {
+export function createHostedController(
+  services: Services,
+  hostOverrides: Partial<KeyboardHost>,
+): KeyboardController {
   const { engines, readLanguageFile, playKeyFeedback } = services.keyboard;
   const host: KeyboardHost = {
     scheduleTimer(callback, delayMs) {
@@ -14,7 +15,7 @@ export function createHostedController(services: Services, hostActions: HostActi
     playKeyFeedback,
     supportsVoice: true,
     openSettings: () => void services.system.openAppRoute('/settings'),
-    ...hostActions,
+    ...hostOverrides,
   };
   return createKeyboardController({ stores: services.stores, engines, readLanguageFile, host });
 }

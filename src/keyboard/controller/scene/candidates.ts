@@ -109,7 +109,7 @@ function createCandidateControl(
   theme: KeyboardTheme,
   { id, hitFrame, label, backgroundColor, color }: CandidateAppearance,
 ): Control {
-  const frame = insetFrame(hitFrame, 2.5, 3);
+  const frame = insetFrame(hitFrame, 2.5, 2);
   const font = getWordFont(text);
   const fontSize = fitFontSize(label, font, font === 'nastaliq' ? 18 : 17, frame.width - 4);
   return {

@@ -108,11 +108,22 @@ test('is at most 200 dp high in landscape', async () => {
   expect(keyboard.getScene().height).toBeLessThanOrEqual(200);
 });
 
-test('reserves a frame for the next-keyboard key only if the host needs one', async () => {
+test('gives a toolbar button a touch target 44 dp high', async () => {
   const keyboard = await createTouchKeyboard();
-  expect(keyboard.getScene().nextKeyboardKeyFrame).toBeNull();
 
-  keyboard.controller.updateViewport({ needsNextKeyboardKey: true });
+  await keyboard.tapControls({ x: keyboard.findNode('Keyboard settings').frame.x, y: 43 });
+
+  expect(keyboard.host.openSettings).toHaveBeenCalled();
+});
+
+test('has no next-keyboard key by default', async () => {
+  const keyboard = await createTouchKeyboard();
+
+  expect(keyboard.getScene().nextKeyboardKeyFrame).toBeNull();
+});
+
+test('reserves a frame for the next-keyboard key if the host needs one', async () => {
+  const keyboard = await createTouchKeyboard({ viewport: { needsNextKeyboardKey: true } });
 
   expect(keyboard.getScene().nextKeyboardKeyFrame).not.toBeNull();
 });
