@@ -162,3 +162,11 @@ test('does not revise a learned word', () => {
 
   expect(engine.reviseWord(KAM_AZ_QUERY)).toBeNull();
 });
+
+test('does not revise a word on the first letter of the next one', () => {
+  const query = { previousWords: [], typedWord: 'kaha', text: 'کہاں' };
+
+  const revisions = ['k', 'ke'].map((nextTypedWord) => engine.reviseWord({ ...query, nextTypedWord }));
+
+  expect(revisions).toEqual([null, 'کہا']);
+});

@@ -19,6 +19,8 @@ import { TokenReader } from './token-reader';
 import { CONTEXT } from './weights';
 
 const LEARNED_COMPLETION_COUNT = 1;
+/** One letter is usually the start of a longer word, and would make the committed word flicker. */
+const MIN_REVISING_TOKEN_LENGTH = 2;
 
 export function createUrduEngine(
   readLanguageFile: ReadLanguageFile,
@@ -73,6 +75,7 @@ class StatisticalUrduEngine implements UrduEngine {
   }
 
   reviseWord({ previousWords, typedWord, text, nextTypedWord }: RevisionQuery): string | null {
+    if (nextTypedWord.length < MIN_REVISING_TOKEN_LENGTH) return null;
     const [token, nextToken] = [typedWord.toLowerCase(), nextTypedWord.toLowerCase()];
     const matches = this.tokenReader
       .readWholeToken(token)
