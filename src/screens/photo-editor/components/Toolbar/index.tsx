@@ -44,7 +44,7 @@ export function Toolbar({
           onPress={onAdd}
         >
           <Icon name="add" size={20} />
-          <Text numberOfLines={1} className="shrink text-sm font-bold text-white">
+          <Text numberOfLines={1} adjustsFontSizeToFit className="shrink text-sm font-bold text-white">
             Add text
           </Text>
         </Touchable>
