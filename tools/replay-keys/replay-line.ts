@@ -12,8 +12,7 @@ const requestSchema = z.object({
   settings: settingsSchema.partial().optional(),
 });
 
-export type ReplayResult =
-  { text: string; candidates: string[]; learnedWordCount: number } | { error: string };
+type ReplayResult = { text: string; candidates: string[]; learnedWordCount: number } | { error: string };
 
 /** Types one JSON line into an empty field. Resets the stores of `dependencies` first. */
 export async function replayLine(line: string, dependencies: TypingDependencies): Promise<ReplayResult> {

@@ -1,6 +1,7 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useServices } from '@/contexts/services-context';
+import { useBackButton } from '@/hooks/use-back-button';
 import type { KeyboardController } from '@/keyboard/controller';
 import { createHostedController } from '@/keyboard/view/create-hosted-controller';
 import type { Services } from '@/services/services';
@@ -21,14 +22,7 @@ export function InAppKeyboardProvider({ children }: PropsWithChildren): ReactEle
   const [controller] = useState(() => createInAppController(services));
   const [target, setTarget] = useState<InputTarget | null>(null);
 
-  useEffect(() => {
-    if (!target || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      Keyboard.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [target]);
+  useBackButton(target !== null, () => Keyboard.dismiss());
 
   return (
     <KeyboardDock controller={controller} target={target}>

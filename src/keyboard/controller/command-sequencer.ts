@@ -69,7 +69,8 @@ export class CommandSequencer {
 
   /** A paragraph takes the direction of its first letter. Returns null if none precedes the cursor. */
   private async readIsRightToLeft(): Promise<boolean | null> {
-    const text = (await this.readableEditor?.readEditorState())?.textBeforeCursor ?? '';
+    const state = await this.readableEditor?.readEditorState().catch(() => null);
+    const text = state?.textBeforeCursor ?? '';
     const firstLetter = FIRST_LETTER.exec(text.slice(text.lastIndexOf('\n') + 1));
     return firstLetter && containsUrduLetter(firstLetter[0]);
   }

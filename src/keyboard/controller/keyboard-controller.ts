@@ -16,7 +16,7 @@ import type {
   KeyboardTouch,
   KeyboardViewport,
 } from './types';
-import { createTypingController, type TypingController } from './typing';
+import { createTypingController, getLanguage, type TypingController } from './typing';
 
 /** Loading a language blocks the thread, so it waits until the view has drawn the keys. */
 const PRELOAD_DELAY_MS = 60;
@@ -183,8 +183,7 @@ class SceneKeyboardController implements KeyboardController {
 
   private schedulePreload(): void {
     const { engines, host } = this.dependencies;
-    const { mode, latinState } = this.typing.getState();
-    const language = mode === 'english' || latinState !== 'off' ? 'english' : 'urdu';
+    const language = getLanguage(this.typing.getState());
     if (engines.isLanguageLoaded(language) || !this.model.isConversionActive()) return;
     this.cancelPreload?.();
     this.cancelPreload = host.scheduleTimer(() => engines.loadLanguage(language), PRELOAD_DELAY_MS);

@@ -4,7 +4,7 @@ import type { Candidate } from '../engine/types';
 import type { GridCell } from './scene/types';
 
 export type EmojiTabId = EmojiCategoryId | 'recent';
-export type EmojiTab = { id: EmojiTabId; name: string };
+type EmojiTab = { id: EmojiTabId; name: string };
 
 export type EmojiPanel = {
   type: 'emoji';

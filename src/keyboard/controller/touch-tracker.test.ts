@@ -179,3 +179,12 @@ test('types a long-pressed space if the host has no picker', async () => {
 
   expect(keyboard.getFieldText()).toBe(' ');
 });
+
+test('moves the cursor when the read of the text direction throws', async () => {
+  const keyboard = await createPlainKeyboard({ text: 'abc' });
+  jest.spyOn(keyboard.editor, 'readEditorState').mockRejectedValueOnce(new Error('Connection closed'));
+
+  await keyboard.slideOnSpace(-25);
+
+  expect(keyboard.editor.getSelection()).toEqual({ start: 2, end: 2 });
+});

@@ -25,7 +25,7 @@ type Pointer = Press & {
   cancelTimer: CancelTimer | null;
 };
 
-export type TouchDelegate = {
+type TouchDelegate = {
   scheduleTimer: ScheduleTimer;
   findControl: (point: Point) => Control | undefined;
   createPopup: (control: Control) => Popup;

@@ -23,7 +23,6 @@ export const SYMBOL_NAMES: Record<KeyboardIconName, string> = {
   chevronUp: 'chevron.up',
   more: 'ellipsis',
   back: 'arrow.left',
-  close: 'xmark',
   recent: 'clock',
   smileys: 'face.smiling',
   animals: 'pawprint',

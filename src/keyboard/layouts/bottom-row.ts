@@ -21,7 +21,7 @@ const ENTER_LABELS: Record<EnterAction, string> = {
 
 const DOMAIN_ENDINGS = ['.com', '.pk', '.org', '.net', '.edu'];
 
-export const NEXT_KEYBOARD_KEY: KeyDefinition = {
+const NEXT_KEYBOARD_KEY: KeyDefinition = {
   ...createIconKey('globe', 'Next keyboard', { type: 'showKeyboardPicker' }),
   width: NARROW_KEY_WIDTH,
 };

@@ -21,7 +21,6 @@ export type KeyboardIconName =
   | 'chevronUp'
   | 'more'
   | 'back'
-  | 'close'
   | 'recent'
   | 'smileys'
   | 'animals'

@@ -23,7 +23,6 @@ export const ICON_GLYPHS: Record<KeyboardIconName, IconName> = {
   chevronUp: 'chevron-up',
   more: 'ellipsis-horizontal',
   back: 'arrow-back',
-  close: 'close',
   recent: 'time-outline',
   smileys: 'happy-outline',
   animals: 'paw-outline',

@@ -1,7 +1,7 @@
 import type { Candidate } from '../../engine/types';
 import { getBounds, getColumnFrame, getRowFrame, insetFrame, type Frame } from '../../layouts/frame';
 import type { Control, SceneElement } from '../control';
-import type { TypingState } from '../typing/types';
+import { getLanguage, type TypingState } from '../typing';
 import {
   createIconButton,
   createNode,
@@ -90,8 +90,8 @@ export function createMoreCandidates(
   });
 }
 
-function isRightToLeft({ mode, latinState }: TypingState): boolean {
-  return mode !== 'english' && latinState === 'off';
+function isRightToLeft(state: TypingState): boolean {
+  return getLanguage(state) === 'urdu';
 }
 
 /** Returns the bar's columns from left to right. The best candidate is rightmost in Urdu, central in English. */

@@ -9,7 +9,7 @@ import type { Color, SceneFont, SceneIcon, SceneNode, SceneText } from './types'
 export type SceneStyle = { geometry: KeyboardGeometry; theme: KeyboardTheme };
 
 export const TRANSPARENT: Color = '#00000000';
-export const ICON_SIZE = 22;
+const ICON_SIZE = 22;
 
 type TextStyle = Pick<SceneText, 'fontSize' | 'color'> &
   Partial<Pick<SceneText, 'font' | 'align' | 'lineCount'>>;

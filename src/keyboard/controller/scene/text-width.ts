@@ -5,12 +5,14 @@ const WIDE_CHARACTERS = 'mwMW@';
 /** Isolated and final forms are wider than this average, and medial forms narrower. */
 const URDU_CHARACTER_WIDTH_EM = 0.5;
 const MIN_FONT_SIZE = 11;
+/** Longer text overflows every label, so measuring the rest would only cost time. */
+const MAX_MEASURED_LENGTH = 200;
 
 /** The controller cannot measure text, so this returns a width slightly above that of common system fonts. */
 export function estimateTextWidth(text: string, font: SceneFont, fontSize: number): number {
   if (font === 'nastaliq' || font === 'naskh') return (text.length + 1) * URDU_CHARACTER_WIDTH_EM * fontSize;
   let widthEm = 0;
-  for (const character of text) widthEm += getLatinWidthEm(character);
+  for (const character of text.slice(0, MAX_MEASURED_LENGTH)) widthEm += getLatinWidthEm(character);
   return widthEm * fontSize;
 }
 

@@ -11,6 +11,8 @@ export type WordSegment = {
   insertedText: string;
   /** The segments that were merged into this one, such as the words and spaces of a phrase. */
   parts?: readonly Segment[];
+  /** True if `parts` are separate words, merged only because the last changed how the first reads. */
+  isRevision?: boolean;
   /** True if the user chose `insertedText` over the keyboard's default. */
   isUserChoice?: boolean;
 };
@@ -19,7 +21,7 @@ export type WordSegment = {
  * An `automaticSpace` follows a tapped candidate. A `text` is an emoji, a message or dictation.
  * A space with an empty `insertedText` is hidden: it separates two tokens but is not in the field.
  */
-export type SeparatorSegment = {
+type SeparatorSegment = {
   kind: 'space' | 'automaticSpace' | 'symbol' | 'text';
   typedKeys: string;
   insertedText: string;
@@ -107,6 +109,18 @@ export function removeLastSegments(composition: Composition, segmentCount: numbe
   return {
     ...composition,
     segments: composition.segments.slice(0, composition.segments.length - segmentCount),
+  };
+}
+
+/** If the active word is a revision, restores the previous word and leaves only the last one active. */
+export function undoRevision(composition: Composition): Composition {
+  const { isRevision, parts = [] } = composition.activeWord?.segment ?? {};
+  const segment = parts.at(-1);
+  if (!isRevision || !isWordSegment(segment)) return composition;
+  return {
+    ...composition,
+    segments: [...composition.segments, ...parts.slice(0, -1)],
+    activeWord: { segment },
   };
 }
 

@@ -35,7 +35,7 @@ test.each([
   expect(await typeText('we recieve ', { mode, ...options })).toBe('we recieve ');
 });
 
-test.each(['teh.com', 'teh@example.com', '#teh', 'teh2', 'docs/teh', 'i.e.', 'café', "'hello'"])(
+test.each(['teh.com', 'teh@example.com', '#teh', 'teh2', 'docs/teh', 'i.e.', 'teh.js', 'café', "'hello'"])(
   'does not correct %s',
   async (token) => {
     expect(await typeText(`see ${token} `, { mode })).toBe(`see ${token} `);
@@ -104,4 +104,12 @@ test.each([
 
 test('capitalizes a predicted word at the start of a sentence', async () => {
   expect(await typeText('Hello. {candidate2}', { mode })).toMatch(/^Hello\. [A-Z]/);
+});
+
+test.each(['soooo', 'yesss', 'pleeeease'])('does not correct the stretched word %s', async (word) => {
+  expect(await typeText(`${word} `, { mode })).toBe(`${word} `);
+});
+
+test('continues a tapped word with an apostrophe', async () => {
+  expect(await typeText("tomorr{candidate1}'s ", { mode })).toBe("tomorrow's ");
 });

@@ -5,6 +5,17 @@ test.each([
   'nadra.gov.pk/form?id=7',
   'http://localhost:8000',
   'my-shop.com',
+  'bbc.co.uk',
+  'iitd.ac.in',
+  'daraz.com.pk',
+  'geo.tv',
+  'fee_slip.pdf',
+  'naat.mp3',
+  'ali_khan',
+  'B.A',
+  'Q&A',
+  'a.o.a',
+  'p.m.',
   'youtu.be/aBc_9',
   'ali_khan+news@mail.example.to',
   'ali.k92@example.com',
@@ -33,6 +44,30 @@ test('converts a word that only starts like a domain ending', async () => {
   expect(await typeText('theek hai.computer ')).toBe('ٹھیک ہے۔کمپیوٹر ');
 });
 
+test.each(['app', 'apk', 'ai'])('converts the Urdu word %s after a full stop', async (word) => {
+  expect(await typeText(`theek hai.${word} `)).not.toMatch(/[a-z]/);
+});
+
+test('converts two one-letter words around a full stop', async () => {
+  expect(await typeText('theek h.m ')).toBe('ٹھیک ہے۔میں ');
+});
+
+test.each(['fb.me', 'youtu.be', 'google.co'])('leaves %s as typed in an address bar', async (domain) => {
+  expect(await typeText(domain, { field: { type: 'url' } })).toBe(domain);
+});
+
+test('converts words between underscores', async () => {
+  expect(await typeText('_bohat shukria_')).toBe('_بہت شکریہ_');
+});
+
+test.each([':D', ';)'])('leaves %s as typed directly after a word', async (emoticon) => {
+  expect(await typeText(`acha${emoticon} `)).toBe(`اچھا${emoticon} `);
+});
+
+test('applies typed capitals to a word that was learned in Latin letters', async () => {
+  expect(await typeText('ok{preview-tap}OK ')).toBe('ok OK ');
+});
+
 test('keeps the Urdu word before a comma and a number', async () => {
   expect(await typeText('theek hai,5 ')).toBe('ٹھیک ہے،5 ');
 });
@@ -43,6 +78,10 @@ test('converts a word after a number and a comma', async () => {
 
 test('converts a token again after its digit is deleted', async () => {
   expect(await typeText('salam1{backspace} ')).toBe('سلام ');
+});
+
+test('restores a domain after an extra letter is deleted', async () => {
+  expect(await typeText('example.comm{backspace} ')).toBe('example.com ');
 });
 
 test('restores only the last word of a phrase to start an e-mail address', async () => {

@@ -24,6 +24,14 @@ test('attaches an honorific sign to a tapped candidate', async () => {
   expect(await typeText('ali{candidate1}\u0613')).toBe('علی\u0613');
 });
 
+test.each(['"', "'", '*'])('attaches a closing %s to a tapped candidate', async (delimiter) => {
+  expect(await typeText(`${delimiter}salam{candidate1}${delimiter}`)).toBe(`${delimiter}سلام${delimiter}`);
+});
+
+test('keeps the space between a tapped candidate and an opening quotation mark', async () => {
+  expect(await typeText('"salam" kaha{candidate1}"ji"')).toBe('"سلام" کہا "جی"');
+});
+
 test('stores brackets in logical order', async () => {
   expect(await typeText('(salam)')).toBe('(سلام)');
 });

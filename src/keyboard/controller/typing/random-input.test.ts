@@ -10,12 +10,13 @@ const CONFUSABLE_CHARACTER = /[\u064A\u0649\u0643\u0647\u06C0\u0629\u0660-\u0669
 const HOST_CHARACTERS = ['ñ', 'ڤ', '\u00A0', '🦊'];
 
 const keysArbitrary = fc.oneof(
-  fc.constantFrom(..."abcdefghijklmnopqrstuvwxyzAP059.,?!;:'@#-/()سلامکی۔\u064E"),
+  fc.constantFrom(..."abcdefghijklmnopqrstuvwxyzAP059.,?!;:'@#-/()_&*سلامکی۔\u064E"),
   fc.constantFrom(' ', '{backspace}'),
   fc.constantFrom(
     'kya',
     'teh ',
     'bil kul',
+    'kam az',
     'assalam o alaikum',
     '-e-',
     '.com',

@@ -37,6 +37,16 @@ export function isAfterUrduWord(text: string): boolean {
   return containsUrduLetter(splitWords(line).at(-1) ?? '');
 }
 
+/** True if the last `delimiter` on the last line of `text` is at the start of a word. */
+export function hasOpeningDelimiter(text: string, delimiter: string): boolean {
+  const index = text.lastIndexOf(delimiter);
+  return (
+    index > text.lastIndexOf('\n') &&
+    !endsWithWordCharacter(text.slice(0, index)) &&
+    endsWithWordCharacter(text.slice(0, index + 2))
+  );
+}
+
 export function needsCapital(text: string, capitalization: InputField['capitalization']): boolean {
   const context = text.slice(-CONTEXT_LENGTH);
   switch (capitalization) {

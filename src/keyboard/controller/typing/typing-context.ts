@@ -28,7 +28,7 @@ export function getEffectivePolicy(field: InputField, settings: Settings): Field
   };
 }
 
-export function getLanguage({ mode, latinState }: TypingContext): Language {
+export function getLanguage({ mode, latinState }: Pick<TypingContext, 'mode' | 'latinState'>): Language {
   return mode === 'english' || latinState !== 'off' ? 'english' : 'urdu';
 }
 

@@ -1,5 +1,5 @@
 import type { Suggestions } from './composers/types';
-import type { Composition } from './composition';
+import { undoRevision, type Composition } from './composition';
 import { shouldCapitalize } from './suggestions';
 import type { TypingState } from './types';
 import type { TypingContext } from './typing-context';
@@ -14,7 +14,7 @@ type TypingStateSource = {
 
 export function createTypingState(source: TypingStateSource): TypingState {
   const { composition, context, suggestions, isActiveWordInField } = source;
-  const segment = composition.activeWord?.segment;
+  const segment = undoRevision(composition).activeWord?.segment;
   const hasPreview = segment && (segment.kind === 'romanWord' || !isActiveWordInField);
   return {
     mode: context.mode,

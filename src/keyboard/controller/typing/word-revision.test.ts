@@ -15,3 +15,7 @@ test('restores the previous word when the next one is deleted', async () => {
 test('does not revise a tapped candidate', async () => {
   expect(await typeText('kam{candidate1}az ')).toBe('کام از ');
 });
+
+test('keeps only the last word in Latin letters on a preview tap', async () => {
+  expect(await typeText('kam az{preview-tap}')).toBe('کام az ');
+});

@@ -1,5 +1,6 @@
 import { removeLastCharacter } from '../characters';
 import { COMPOSER_BY_WORD_KIND } from '../composers';
+import { extendVerbatimToken } from '../composers/verbatim-tokens';
 import {
   appendSegments,
   createSeparator,
@@ -38,7 +39,10 @@ function deleteKey(
 ): Composition {
   if (kind === 'verbatimToken')
     return retypeActiveToken(composition, removeLastCharacter(typedKeys), context);
-  return COMPOSER_BY_WORD_KIND[kind].editWord(composition, removeLastCharacter, context);
+  const shortened = COMPOSER_BY_WORD_KIND[kind].editWord(composition, removeLastCharacter, context);
+  if (shortened.activeWord?.segment.kind !== 'romanWord') return shortened;
+  // `example.comm` is a domain again without its last key.
+  return extendVerbatimToken(shortened, '', context.field.type) ?? shortened;
 }
 
 function deleteCharacter(composition: Composition): Composition {

@@ -5,6 +5,8 @@ import {
   commitActiveWord,
   createSeparator,
   insertHiddenSpace,
+  removeLastSegments,
+  reopenLastWord,
   type Composition,
 } from '../composition';
 import { NO_SUGGESTIONS } from '../suggestions';
@@ -18,12 +20,21 @@ const TRAILING_LETTER_PAIR = /[a-z]{2}$/i;
 
 export function typeCharacter(composition: Composition, key: string, context: CommandContext): Composition {
   if (!context.policy.allowsSuggestions) return appendSegments(composition, [createSeparator('text', key)]);
-  return typeKeys(insertHiddenSpace(composition), key, context);
+  const base = insertHiddenSpace(composition);
+  return typeKeys(key === "'" ? reopenTappedLatinWord(base) : base, key, context);
+}
+
+/** Removes the automatic space after a Latin word and makes the word active, so that `'s` continues it. */
+function reopenTappedLatinWord(composition: Composition): Composition {
+  if (composition.activeWord || composition.segments.at(-1)?.kind !== 'automaticSpace') return composition;
+  const reopened = reopenLastWord(removeLastSegments(composition, 1), ['englishWord']);
+  return reopened.activeWord ? reopened : composition;
 }
 
 /** `keys` is one character or a run of letters. */
 function typeKeys(composition: Composition, keys: string, context: CommandContext): Composition {
-  const withVerbatimToken = context.mode === 'urdu' ? null : extendVerbatimToken(composition, keys);
+  const withVerbatimToken =
+    context.mode === 'urdu' ? null : extendVerbatimToken(composition, keys, context.field.type);
   if (withVerbatimToken) return withVerbatimToken;
 
   const activeSegment = composition.activeWord?.segment;
@@ -52,7 +63,7 @@ export function retypeActiveToken(
   const retypeContext = { ...context, getVisibleSuggestions: () => NO_SUGGESTIONS };
   const runs: string[] = keys.match(LETTER_RUN_OR_CHARACTER) ?? [];
   return (
-    extendVerbatimToken(base, keys) ??
+    extendVerbatimToken(base, keys, context.field.type) ??
     runs.reduce((result, run) => typeKeys(result, run, retypeContext), base)
   );
 }

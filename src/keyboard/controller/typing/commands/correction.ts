@@ -24,7 +24,7 @@ export function undoCorrection(composition: Composition): Composition | null {
   };
 }
 
-/** Call before a letter: after `i.` it shows that the full stop did not end the word (`i.e.`). */
+/** Call before a letter: directly after a full stop, it shows that the word starts a name (`vue.js`). */
 export function undoCorrectionBeforeDot(composition: Composition): Composition {
   const word = findCorrectedWord(composition);
   const dot = composition.segments.at(-1);

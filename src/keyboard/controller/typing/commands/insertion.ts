@@ -3,6 +3,7 @@ import {
   createSeparator,
   getTextBeforeCursor,
   insertHiddenSpace,
+  undoRevision,
   type Composition,
   type WordSegment,
 } from '../composition';
@@ -22,13 +23,10 @@ export function pickCandidate(composition: Composition, text: string, context: C
 
 /** Commits the Roman buffer in Latin letters. */
 export function commitPreview(composition: Composition, context: CommandContext): Composition {
-  const segment = composition.activeWord?.segment;
+  const base = undoRevision(composition);
+  const segment = base.activeWord?.segment;
   if (!segment) return composition;
-  return commitSegment(
-    composition,
-    segment.kind === 'romanWord' ? createLatinWord(segment) : segment,
-    context,
-  );
+  return commitSegment(base, segment.kind === 'romanWord' ? createLatinWord(segment) : segment, context);
 }
 
 export function insertText(composition: Composition, text: string): Composition {

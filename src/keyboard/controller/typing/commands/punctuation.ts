@@ -7,7 +7,7 @@ import {
   type Composition,
   type Segment,
 } from '../composition';
-import { isAfterUrduWord } from '../text-context';
+import { hasOpeningDelimiter, isAfterUrduWord } from '../text-context';
 import { getLanguage, type TypingContext } from '../typing-context';
 import type { CommandContext } from './command-context';
 import { commitWithCorrection } from './correction';
@@ -22,6 +22,8 @@ const URDU_MARK = /^[۔،؟؛]$/;
 const CORRECTING_MARK = /^[.,?!;:)"]$/;
 /** Closing punctuation, vowel marks and honorific signs, which belong to the word before them. */
 const ATTACHING_SYMBOL = /^[.,?!;:…)\]}”’۔،؟؛\p{M}]$/u;
+/** Quotation marks and chat markup (`*bold*`), where one character both opens and closes. */
+const SYMMETRIC_DELIMITER = /^["'*_~`]$/;
 const SPACE_AFTER_OPEN_SENTENCE = /^[^\s.,?!;:…۔،؟؛([{“‘-] $/;
 
 /** Types a key that is not part of a word. */
@@ -36,7 +38,7 @@ export function typeSymbol(composition: Composition, key: string, context: Comma
   };
   const lastSegment = committed.segments.at(-1);
 
-  if (lastSegment?.kind === 'automaticSpace' && ATTACHING_SYMBOL.test(key)) {
+  if (lastSegment?.kind === 'automaticSpace' && attachesToPreviousWord(committed, key)) {
     return appendSegments(removeLastSegments(committed, 1), [symbol]);
   }
   if (lastSegment?.kind === 'space' && URDU_MARK.test(symbol.insertedText)) {
@@ -66,6 +68,11 @@ export function undoDoubleSpace(composition: Composition): Composition | null {
   const fullStop = composition.segments.at(-2);
   if (composition.activeWord || fullStop?.kind !== 'symbol' || fullStop.typedKeys !== ' ') return null;
   return appendSegments(removeLastSegments(composition, 2), [createSeparator('space', ' ')]);
+}
+
+function attachesToPreviousWord(composition: Composition, key: string): boolean {
+  if (SYMMETRIC_DELIMITER.test(key)) return hasOpeningDelimiter(getTextBeforeCursor(composition), key);
+  return ATTACHING_SYMBOL.test(key);
 }
 
 function isDoubleSpace(composition: Composition, context: CommandContext): boolean {

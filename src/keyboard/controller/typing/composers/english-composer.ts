@@ -6,6 +6,8 @@ import type { Composer, SuggestionRequest } from './types';
 const LATIN_LETTERS = /^[A-Za-zÀ-ÖØ-öø-ž]+$/;
 /** Excludes accented words, which the dictionary lacks, and a word with a closing quotation mark. */
 const CORRECTABLE_WORD = /^[a-z']*[a-z]$/i;
+/** Letters repeated for emphasis (`sooo`, `pleeeease`). Three inside a word are a typo (`helllo`). */
+const STRETCHED_LETTERS = /(.)\1\1(?:\1|$)/;
 /** After one of these a word is part of a file name, a path or a compound. */
 const TRAILING_CONNECTOR = /(?:[/\\_=]|\w[.-])$/;
 
@@ -46,6 +48,7 @@ function allowsCorrection({ composition, activeWord, context }: SuggestionReques
     context.policy.allowsAutocorrect &&
     !activeWord.isReopened &&
     CORRECTABLE_WORD.test(word) &&
+    !STRETCHED_LETTERS.test(word) &&
     !TRAILING_CONNECTOR.test(getTextBeforeActiveWord(composition).slice(-2)) &&
     !composition.rejectedCorrections.includes(word)
   );

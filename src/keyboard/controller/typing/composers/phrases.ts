@@ -13,7 +13,7 @@ const MAX_PHRASE_TOKEN_COUNT = 6;
 const PHRASE_TOKEN = /[^ -]+-?/g;
 
 /** `segmentCount` counts the committed segments that the phrase replaces along with the active word. */
-export type Phrase = { segmentCount: number; text: string };
+export type Phrase = { segmentCount: number; text: string; isRevision?: boolean };
 
 /** Finds a phrase that ends with `typedKeys` and starts within `segments`. */
 export function findPhrase(
@@ -59,7 +59,7 @@ export function revisePreviousWord(base: Composition, typedKeys: string, engine:
     previousWords,
     limit: 1,
   });
-  return { segmentCount: 2, text: revisedWord + separator.insertedText + candidate.text };
+  return { segmentCount: 2, text: revisedWord + separator.insertedText + candidate.text, isRevision: true };
 }
 
 /** Drops the apostrophes that a token can hold, as in `jama'at`. */

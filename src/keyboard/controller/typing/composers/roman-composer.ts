@@ -8,7 +8,6 @@ import {
   joinTypedKeys,
   removeLastSegments,
   type Composition,
-  type Segment,
   type WordSegment,
 } from '../composition';
 import { getPreviousWords } from '../text-context';
@@ -23,6 +22,8 @@ import { findPhrase, getTypedWord, revisePreviousWord } from './phrases';
 import type { Composer } from './types';
 
 const ROMAN_LETTERS = /^[a-z]+$/i;
+/** Every key rewrites the whole active word, so chunks stop merging at this many keys. */
+const MAX_MERGED_KEY_COUNT = 5 * MAX_TOKEN_LENGTH;
 
 /** The keys of one token, and the composition before it. */
 type Token = { base: Composition; typedKeys: string };
@@ -86,22 +87,19 @@ function composeToken({ base, typedKeys }: Token, context: TypingContext): Compo
 
 function convertToken({ base, typedKeys }: Token, context: TypingContext, limit: number): Conversion {
   const engine = context.engines.loadLanguage('urdu');
-  const previousWords = getPreviousWords(getTextBeforeActiveWord(base));
-  const candidates = engine.transliterateWord({
-    typedWord: getTypedWord(typedKeys),
-    previousWords,
-    limit,
-  });
+  const candidates = findTokenCandidates({ base, typedKeys }, context, limit);
   const segment: WordSegment = { kind: 'romanWord', typedKeys, insertedText: candidates[0].text };
 
   const phrase = findPhrase(base.segments, typedKeys, engine) ?? revisePreviousWord(base, typedKeys, engine);
-  const followsChunk = base.segments.at(-1)?.kind === 'romanWord';
+  const lastSegment = base.segments.at(-1);
+  const followsChunk =
+    lastSegment?.kind === 'romanWord' && lastSegment.typedKeys.length < MAX_MERGED_KEY_COUNT;
   if (!phrase && !followsChunk) return { base, segment, candidates };
 
   const leadingParts = base.segments.slice(-(phrase?.segmentCount ?? 1));
   const parts = [...leadingParts, segment];
   const mergedCandidates = removeDuplicateCandidates([
-    ...findLearnedCandidates(parts, context),
+    ...findLearnedCandidates(joinTypedKeys(parts), context),
     ...(phrase ? [createCandidate(phrase.text)] : []),
     ...candidates.map(({ text }) => createCandidate(joinInsertedText(leadingParts) + text)),
   ]);
@@ -112,14 +110,30 @@ function convertToken({ base, typedKeys }: Token, context: TypingContext, limit:
       typedKeys: joinTypedKeys(parts),
       insertedText: mergedCandidates[0].text,
       parts,
+      isRevision: phrase?.isRevision,
     },
     candidates: mergedCandidates.slice(0, limit),
   };
 }
 
-/** The engine ranks single tokens, so a pick that spans several is looked up here. */
-function findLearnedCandidates(parts: readonly Segment[], context: TypingContext): Candidate[] {
-  return context.vocabulary
-    .findWords(joinTypedKeys(parts))
-    .map(({ urdu }) => ({ text: urdu, isLearned: true }));
+function findTokenCandidates({ base, typedKeys }: Token, context: TypingContext, limit: number): Candidate[] {
+  const typedWord = getTypedWord(typedKeys);
+  const previousWords = getPreviousWords(getTextBeforeActiveWord(base));
+  const candidates = [
+    ...(typedWord === typedKeys ? [] : findLearnedCandidates(typedKeys, context)),
+    ...context.engines.loadLanguage('urdu').transliterateWord({ typedWord, previousWords, limit }),
+  ].map((candidate) => applyTypedCapitals(candidate, typedKeys));
+  return removeDuplicateCandidates(candidates).slice(0, limit);
+}
+
+/** A word that was learned in Latin letters takes the capitals of `typedKeys`, if there are any. */
+function applyTypedCapitals(candidate: Candidate, typedKeys: string): Candidate {
+  const lowerCaseKeys = typedKeys.toLowerCase();
+  const needsCapitals = typedKeys !== lowerCaseKeys && candidate.text.toLowerCase() === lowerCaseKeys;
+  return needsCapitals ? { ...candidate, text: typedKeys } : candidate;
+}
+
+/** The engine receives only letters, so a pick for keys with a separator or an apostrophe is looked up here. */
+function findLearnedCandidates(typedKeys: string, context: TypingContext): Candidate[] {
+  return context.vocabulary.findWords(typedKeys).map(({ urdu }) => ({ text: urdu, isLearned: true }));
 }

@@ -2,7 +2,7 @@ import { MAX_TOKEN_LENGTH } from '../../../engine/limits';
 import { getLanguage, type TypingContext } from '../typing-context';
 import { promoteCandidates } from './candidates';
 import type { SuggestionRequest, Suggestions } from './types';
-import { isAddress } from './verbatim-tokens';
+import { isNumericToken } from './verbatim-patterns';
 
 const URDU_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
 
@@ -14,7 +14,7 @@ export function suggestVerbatimForms({ activeWord, context, limit }: SuggestionR
 
 /** Returns a token that contains a digit with its letters converted, and then with Urdu digits too. */
 function getUrduForms(token: string, context: TypingContext): string[] {
-  if (getLanguage(context) !== 'urdu' || token.length > MAX_TOKEN_LENGTH || isAddress(token)) return [];
+  if (getLanguage(context) !== 'urdu' || token.length > MAX_TOKEN_LENGTH || !isNumericToken(token)) return [];
   const convertedToken = token.replace(
     /[a-z]+/gi,
     (typedWord) =>
