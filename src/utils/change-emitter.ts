@@ -1,20 +1,12 @@
-export type Unsubscribe = () => void;
+import { createEventEmitter, type Unsubscribe } from './event-emitter';
+
+export type { Unsubscribe };
 export type Subscribe = (listener: () => void) => Unsubscribe;
 
 export type ChangeEmitter = { subscribe: Subscribe; emitChange: () => void };
 
-/** Creates a listener list whose `subscribe` has the signature that `useSyncExternalStore` expects. */
+/** Creates an emitter without a payload, whose `subscribe` can be passed to `useSyncExternalStore`. */
 export function createChangeEmitter(): ChangeEmitter {
-  const listeners = new Set<() => void>();
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
-    emitChange() {
-      listeners.forEach((listener) => listener());
-    },
-  };
+  const { addListener, emit } = createEventEmitter();
+  return { subscribe: addListener, emitChange: emit };
 }

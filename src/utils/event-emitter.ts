@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './change-emitter';
+export type Unsubscribe = () => void;
 
 export type AddListener<Event> = (listener: (event: Event) => void) => Unsubscribe;
 
