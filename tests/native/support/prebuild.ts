@@ -7,7 +7,15 @@ import { PROJECT_ROOT } from './source-files';
 export const APPLE_TEAM_ID = 'TESTTEAM01';
 
 /** Prebuild can write to these. */
-const COPIED_PATHS = ['app.json', 'package.json', 'tsconfig.json', 'modules', 'plugins', 'targets'];
+const COPIED_PATHS = [
+  'app.json',
+  'app.config.ts',
+  'package.json',
+  'tsconfig.json',
+  'modules',
+  'plugins',
+  'targets',
+];
 const LINKED_PATHS = ['assets', 'node_modules', 'src'];
 
 function runExpoTool(projectDirectory, toolName, args) {
