@@ -98,7 +98,11 @@ test('recovers a payment whose POST responses were all lost', async ({ page }) =
     return route.abort();
   });
   await openRemoveAds(page, 'paid');
-  await submitAccountNumber(page);
+  // The POST must reach the server before the clock passes the resend period.
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.method() === 'POST'),
+    submitAccountNumber(page),
+  ]);
   await expect(page.getByText('Sending your request')).toBeVisible();
 
   await page.clock.fastForward('01:00');
