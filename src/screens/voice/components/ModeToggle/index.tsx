@@ -17,11 +17,11 @@ export function ModeToggle({ mode, onSelect }: ModeToggleProps): ReactElement {
             role="tab"
             aria-label={title}
             aria-selected={value === mode}
-            className="flex-1 p-1"
+            className="min-w-[40%] shrink grow p-1"
             onPress={() => onSelect(value)}
           >
             <View
-              className={`min-h-9 grow justify-center rounded-lg ${value === mode ? 'bg-accentFill' : 'bg-card'}`}
+              className={`min-h-9 grow justify-center rounded-lg px-1 ${value === mode ? 'bg-accentFill' : 'bg-card'}`}
             >
               <Text className="text-center text-sm font-bold text-white">{title}</Text>
             </View>

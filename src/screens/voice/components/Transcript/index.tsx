@@ -18,8 +18,8 @@ import { TranslationNotice } from '../TranslationNotice';
 
 const URDU_FONT_SIZE = 20;
 /** Each card has room for at least two lines. */
-const MIN_URDU_CARD_HEIGHT = 156;
-const MIN_ENGLISH_CARD_HEIGHT = 102;
+const MIN_URDU_TEXT_HEIGHT = 112;
+const MIN_ENGLISH_TEXT_HEIGHT = 58;
 
 type TranscriptProps = TranscriptActions & { state: VoiceState; isEditing: boolean };
 
@@ -44,7 +44,7 @@ export function Transcript({
     <>
       {editedField !== 'english' && (
         <TranscriptCard
-          minHeight={MIN_URDU_CARD_HEIGHT}
+          minTextHeight={MIN_URDU_TEXT_HEIGHT}
           title={hasEditableText ? 'Urdu · tap to edit' : 'Urdu'}
           isHighlighted={!isEditable || editedField === 'urdu'}
           actions={
@@ -78,7 +78,7 @@ export function Transcript({
       <TranslationNotice status={getTranslationStatus(state)} onTranslate={onTranslate} />
       {showsEnglish && (
         <TranscriptCard
-          minHeight={MIN_ENGLISH_CARD_HEIGHT}
+          minTextHeight={MIN_ENGLISH_TEXT_HEIGHT}
           title={isEditable ? 'English · tap to edit' : 'English'}
           isHighlighted={isEditable}
         >
@@ -96,7 +96,7 @@ export function Transcript({
         </TranscriptCard>
       )}
       {!showsEnglish && state.phase === 'translating' && (
-        <TranscriptCard minHeight={MIN_ENGLISH_CARD_HEIGHT} title="English">
+        <TranscriptCard minTextHeight={MIN_ENGLISH_TEXT_HEIGHT} title="English">
           <Skeleton label="Translating">
             <View className="gap-3 px-4 pt-1">
               <View className="h-3.5 rounded-full bg-track" />

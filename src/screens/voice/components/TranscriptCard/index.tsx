@@ -1,9 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
+
+const HEADER_HEIGHT = 44;
 
 type TranscriptCardProps = PropsWithChildren<{
   title: string;
-  minHeight: number;
+  /** At a font scale of 1. */
+  minTextHeight: number;
   isHighlighted?: boolean;
   actions?: ReactNode;
 }>;
@@ -11,17 +14,19 @@ type TranscriptCardProps = PropsWithChildren<{
 /** Takes a share of the free height. Its text scrolls inside it, so that notices stay in view. */
 export function TranscriptCard({
   title,
-  minHeight,
+  minTextHeight,
   isHighlighted = false,
   actions,
   children,
 }: TranscriptCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View
-      style={{ height: minHeight }}
+      style={{ height: HEADER_HEIGHT + minTextHeight * fontScale }}
       className={`grow overflow-hidden rounded-card border bg-card ${isHighlighted ? 'border-accent' : 'border-card'}`}
     >
-      <View className="min-h-11 flex-row items-center pl-4 pr-1">
+      <View style={{ minHeight: HEADER_HEIGHT }} className="flex-row items-center pl-4 pr-1">
         <Text className="flex-1 text-caption text-muted">{title}</Text>
         {actions}
       </View>

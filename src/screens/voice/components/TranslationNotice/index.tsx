@@ -11,7 +11,7 @@ export function TranslationNotice({ status, onTranslate }: TranslationNoticeProp
         <Notice
           icon="alert-circle-outline"
           color="danger"
-          message="Translation failed – "
+          message="Translation failed&nbsp;– "
           action={{ title: 'Retry', onPress: onTranslate }}
         />
       );
