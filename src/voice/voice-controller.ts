@@ -13,7 +13,7 @@ import {
   type VoiceState,
 } from './voice-state';
 
-export type VoiceControllerOptions = VoiceServices & {
+type VoiceControllerOptions = VoiceServices & {
   /** False in the keyboard, which cannot show the system's permission dialog. */
   canRequestPermission: boolean;
   translate: (speech: string, signal: AbortSignal) => Promise<string>;

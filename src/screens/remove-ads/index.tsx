@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { Checkout } from './components/Checkout';
 import { HeroCard } from './components/HeroCard';
 import { Receipt } from './components/Receipt';
@@ -9,6 +10,7 @@ import { useRemoveAdsViewModel } from './use-remove-ads-view-model';
 
 export function RemoveAdsScreen(): ReactElement {
   const { adsRemoved, receipts, handleCopyCode, handleShareCode } = useRemoveAdsViewModel();
+  useAnnouncement(adsRemoved ? 'Ads removed' : undefined);
 
   return (
     <Screen>

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { SETTINGS_STORE } from '@/persistence/settings-store';
 import { FakePaymentServer } from '@tests/support/payment-server';
 import { createBillingMock, STORE_TRANSACTION } from '@tests/support/payments';
@@ -128,6 +128,21 @@ test.each([
   await advanceTime(5_000);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['paid', undefined, /^Ads removed/],
+  ['failed', 'declined', /^Payment failed/],
+])('announces the status %s to a screen reader', async (status, reason, expectedMessage) => {
+  await renderScreen();
+  await payWithEasypaisa();
+  server.setLatestOutcome(status, reason);
+
+  await advanceTime(5_000);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(expectedMessage),
+  );
 });
 
 test('offers the new price after a price change', async () => {

@@ -27,6 +27,7 @@ export function useVoicePermissionViewModel(): VoicePermissionViewModel {
     void voice.microphonePermission.request().then(setStatus);
   }, [voice]);
 
+  // On a cold start by deep link, `useBackButton` would subscribe before the router and lose priority.
   useFocusEffect(
     useCallback(() => {
       if (origin !== 'otherApp' || Platform.OS !== 'android') return;

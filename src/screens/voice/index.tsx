@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { hasText } from '@/voice/voice-state';
 import { KeepAwake } from './components/KeepAwake';
 import { ModeToggle } from './components/ModeToggle';
@@ -30,6 +31,8 @@ export function VoiceScreen(): ReactElement {
     handleOpenHistory,
   } = useVoiceViewModel();
   const errorColor = errorContent?.isWarning ? 'warning' : 'accentText';
+  const fullScreenError = hasText(state.transcript) ? null : errorContent;
+  useAnnouncement(fullScreenError?.title);
 
   return (
     <Screen>
@@ -43,8 +46,8 @@ export function VoiceScreen(): ReactElement {
       </ScreenHeader>
       {showsRecorder && <ModeToggle mode={state.mode} onSelect={handleModeSelect} />}
       <ScreenScrollView contentContainerClassName="grow gap-3 px-5 pb-2">
-        {errorContent && !hasText(state.transcript) ? (
-          <EmptyState {...errorContent} color={errorColor} />
+        {fullScreenError ? (
+          <EmptyState {...fullScreenError} color={errorColor} />
         ) : (
           <>
             {errorContent && <Notice {...errorContent} color={errorColor} message={errorContent.title} />}

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import {
   emitSpeech,
   emitSpeechEvent,
@@ -36,6 +36,14 @@ test('keeps the text heard before an error', async () => {
 
   expect(screen.getByText('Voice input unavailable')).toBeOnTheScreen();
   expect(screen.getByLabelText('Urdu transcript')).toHaveDisplayValue('سلام');
+});
+
+test('announces an error to a screen reader', async () => {
+  await renderSpeaking('');
+
+  await finishListening();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Didn’t hear anything');
 });
 
 test.each([

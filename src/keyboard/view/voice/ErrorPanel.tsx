@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { VoiceErrorContent } from '@/hooks/use-voice-input';
 import type { KeyboardTheme } from '../../controller/scene/themes';
 import { OverlayButton } from './OverlayButton';
@@ -17,13 +18,14 @@ export function ErrorPanel({ theme, content, isRowLayout, onRetry }: ErrorPanelP
   const { icon, title, description, isWarning, action } = content;
   const iconColor = isWarning ? theme.warning : theme.accent;
   const textAlign = isRowLayout ? 'left' : 'center';
+  useAnnouncement(title);
 
   return (
     <View style={[styles.panel, isRowLayout && styles.rowPanel]}>
       <View style={[styles.badge, { backgroundColor: `${iconColor}24` }]}>
         <Ionicons aria-hidden name={icon} size={28} color={iconColor} />
       </View>
-      <View role="alert" aria-live="polite" style={styles.message}>
+      <View role="alert" style={styles.message}>
         <OverlayText color={theme.text} style={[styles.title, { textAlign }]}>
           {title}
         </OverlayText>

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { PHASE_CAPTIONS } from '@/voice/voice-messages';
 import type { TranslationStatus } from '@/voice/voice-state';
 import type { KeyboardTheme } from '../../controller/scene/themes';
@@ -21,6 +22,8 @@ export function PendingTextActions({
   onTranslate,
   onInsertUrdu,
 }: PendingTextActionsProps): ReactElement {
+  useAnnouncement(translationStatus === 'failed' ? 'Translation failed' : undefined);
+
   return (
     <View style={styles.actions}>
       {translationStatus === 'translating' && (
@@ -30,11 +33,7 @@ export function PendingTextActions({
         </View>
       )}
       {translationStatus === 'failed' && (
-        <View
-          role="alert"
-          aria-live="polite"
-          style={[styles.status, { backgroundColor: `${theme.warning}1C` }]}
-        >
+        <View role="alert" style={[styles.status, { backgroundColor: `${theme.warning}1C` }]}>
           <Ionicons aria-hidden name="alert-circle-outline" size={20} color={theme.warning} />
           <OverlayText color={theme.warning} style={styles.failureMessage}>
             {'Translation failed – '}

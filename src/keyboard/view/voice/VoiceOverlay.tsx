@@ -14,7 +14,7 @@ import { useVoiceOverlayViewModel, type VoiceOverlayOptions } from './use-voice-
 /** A lower keyboard, as in landscape, shows the controls beside the text. */
 const MIN_COLUMN_LAYOUT_HEIGHT = 260;
 
-export type VoiceOverlayProps = VoiceOverlayOptions & { theme: KeyboardTheme };
+type VoiceOverlayProps = VoiceOverlayOptions & { theme: KeyboardTheme };
 
 /** Fills the keyboard and listens from mount. It is unmounted when the field changes or the keyboard hides. */
 export function VoiceOverlay({ theme, ...options }: VoiceOverlayProps): ReactElement {

@@ -8,7 +8,7 @@ type HeroCardProps = { icon: IconName; iconColor: ColorName; title: string; subt
 
 export function HeroCard({ icon, iconColor, title, subtitle }: HeroCardProps): ReactElement {
   return (
-    <GradientCard aria-live="polite" className="min-h-40 items-center justify-center gap-1">
+    <GradientCard className="min-h-40 items-center justify-center gap-1">
       <Icon name={icon} size={40} color={iconColor} />
       <Text className="text-center text-[34px] font-bold leading-[42px] text-white">{title}</Text>
       <Text className="text-center text-body text-white/90">{subtitle}</Text>

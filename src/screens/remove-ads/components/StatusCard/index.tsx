@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { colors, getTintColor } from '@/styles/colors';
 import type { StatusMessage } from '../../status-messages';
 
@@ -8,17 +9,13 @@ type StatusCardProps = PropsWithChildren<{ message: StatusMessage; titleAccessor
 
 export function StatusCard({ message, titleAccessory, children }: StatusCardProps): ReactElement {
   const { icon, color, title, description, receiptCode } = message;
+  useAnnouncement(`${title}. ${description}`);
 
   return (
     <View className="gap-2 rounded-card p-4" style={{ backgroundColor: getTintColor(color) }}>
       <View className="flex-row items-center gap-2">
         <Icon name={icon} size={20} color={color} />
-        <Text
-          role="alert"
-          aria-live="polite"
-          className="flex-1 text-body font-bold"
-          style={{ color: colors[color] }}
-        >
+        <Text role="alert" className="flex-1 text-body font-bold" style={{ color: colors[color] }}>
           {title}
         </Text>
         {titleAccessory}
