@@ -1,3 +1,4 @@
+import { memoizeRecent } from './memoize';
 import {
   findLikeliestWordIds,
   findNgramGroup,
@@ -10,6 +11,8 @@ import { findLikeliestIndexes, readLogProbability, type PackedProbabilities } fr
 import { SortedStringTable, type RowRange } from './sorted-string-table';
 
 export const UNKNOWN_WORD_ID = -1;
+/** Every key of a word asks for the same few contexts. */
+const CONTEXT_CACHE_SIZE = 16;
 
 export type LanguageModelData = {
   /** A sorted string table. A word's id is its row index; the id after the last is the sentence start. */
@@ -28,6 +31,9 @@ export class LanguageModel {
   readonly words: SortedStringTable;
   private readonly data: LanguageModelData;
   private readonly offensiveWordIds: ReadonlySet<number>;
+  private readonly findTextContext = memoizeRecent(CONTEXT_CACHE_SIZE, (text) =>
+    this.findContextByIds(text === '' ? [] : text.split(' ').map((word) => this.findWordId(word))),
+  );
 
   constructor(data: LanguageModelData) {
     this.words = new SortedStringTable(data.words);
@@ -50,7 +56,7 @@ export class LanguageModel {
 
   /** `previousWords` is nearest last; a sentence starts before the first of them. */
   findContext(previousWords: readonly string[]): WordContext {
-    return this.findContextByIds(previousWords.map((word) => this.findWordId(word)));
+    return this.findTextContext(previousWords.join(' '));
   }
 
   /** Returns the context after `wordIds` at an unknown position in a sentence. */

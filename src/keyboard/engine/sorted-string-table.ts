@@ -60,6 +60,8 @@ export class SortedStringTable {
    */
   findLowerBound(start: number, end: number, column: number, charCode: number): number {
     const { text, rowOffsets } = this;
+    // Most children of a trie node are absent or short, so the bound is often the first row.
+    if (start < end && text.charCodeAt(rowOffsets[start] + column) >= charCode) return start;
     while (start < end) {
       const middle = (start + end) >> 1;
       if (text.charCodeAt(rowOffsets[middle] + column) < charCode) start = middle + 1;

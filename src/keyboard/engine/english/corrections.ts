@@ -14,8 +14,13 @@ const LONG_WORD_LENGTH = 8;
 const RERANKED_WORD_COUNT = 8;
 const MISSING_SPACE_COST = 1;
 
-/** Returns `key` if it is a word, and the commonest inoffensive words within two edits of it. */
-export function findCorrections(model: LanguageModel, key: string, context: WordContext): Correction[] {
+/** Returns `key` if it is a word, and the commonest inoffensive words among `nearestWordIds`. */
+export function findCorrections(
+  model: LanguageModel,
+  key: string,
+  context: WordContext,
+  nearestWordIds: readonly number[],
+): Correction[] {
   const typedWordId = model.findWordId(key);
   const createCorrection = (wordId: number): Correction => ({
     key: model.getWord(wordId),
@@ -24,7 +29,7 @@ export function findCorrections(model: LanguageModel, key: string, context: Word
     logFrequency: model.getLogProbability(wordId),
   });
 
-  const corrections = findNearestWordIds(model, key)
+  const corrections = nearestWordIds
     .filter((wordId) => wordId !== typedWordId && !model.isOffensive(wordId))
     .map((wordId) => ({ wordId, logFrequency: model.getLogProbability(wordId) }))
     .sort((first, second) => second.logFrequency - first.logFrequency)
@@ -34,7 +39,8 @@ export function findCorrections(model: LanguageModel, key: string, context: Word
   return [...corrections, ...findSplits(model, key, context)];
 }
 
-function findNearestWordIds({ words }: LanguageModel, key: string): number[] {
+/** Returns the words within one edit of `key`, or within two if there are none. */
+export function findNearestWordIds({ words }: LanguageModel, key: string): number[] {
   const wordIds = findSimilarRows(words, key, { maxEditCount: 1, fixedPrefixLength: 0 });
   if (wordIds.length > 0) return wordIds;
   const fixedPrefixLength = key.length >= LONG_WORD_LENGTH ? 1 : 2;

@@ -1,12 +1,15 @@
+import { memoizeRecent } from '../memoize';
 import type { Candidate, EnglishEngine, EnglishSuggestions, PredictionQuery, WordQuery } from '../types';
 import { canAutocorrect } from './autocorrect';
 import type { Completer } from './completer';
-import { findCorrections } from './corrections';
+import { findCorrections, findNearestWordIds } from './corrections';
 import type { EnglishDictionary } from './dictionary';
 import { rankSuggestions, type Suggestion } from './suggestion';
 import { getWordKey, isWordKey, matchLetterCase, splitAffixes, type AffixedWord } from './word-forms';
 
 const FINAL_APOSTROPHE = /['’]$/;
+/** Most words start with the same few letters. */
+const EDIT_SEARCH_CACHE_SIZE = 512;
 
 type Ranking = {
   suggestions: Suggestion[];
@@ -18,6 +21,9 @@ type Ranking = {
 export class WordSuggester implements EnglishEngine {
   private readonly dictionary: EnglishDictionary;
   private readonly completer: Completer;
+  private readonly findNearestWordIds = memoizeRecent(EDIT_SEARCH_CACHE_SIZE, (key) =>
+    findNearestWordIds(this.dictionary.model, key),
+  );
 
   constructor(dictionary: EnglishDictionary, completer: Completer) {
     this.dictionary = dictionary;
@@ -57,7 +63,8 @@ export class WordSuggester implements EnglishEngine {
     const { dictionary, completer } = this;
     const key = getWordKey(query.typedWord);
     const previousWords = query.previousWords.map(getWordKey);
-    const corrections = findCorrections(dictionary.model, key, dictionary.model.findContext(previousWords));
+    const context = dictionary.model.findContext(previousWords);
+    const corrections = findCorrections(dictionary.model, key, context, this.findNearestWordIds(key));
     const matches = [
       ...completer.findCompletions(key, { previousWords, limit: query.limit }),
       ...corrections,

@@ -1,7 +1,10 @@
 import { UNKNOWN_WORD_ID } from '../language-model';
+import { memoizeRecent } from '../memoize';
 import { ROW_END_CHAR_CODE, type SortedStringTable } from '../sorted-string-table';
 import type { PairModel, Transition } from './pair-model';
 import { BEAM } from './weights';
+
+const BEAM_CACHE_SIZE = 384;
 
 /** An Urdu spelling of a whole token. `logProbability` is log P(roman, urdu) under the pair model. */
 export type DecodedWord = { text: string; wordId: number; logProbability: number };
@@ -21,29 +24,28 @@ type Hypothesis = {
 export class Decoder {
   private readonly pairModel: PairModel;
   private readonly words: SortedStringTable;
-  /** `beams[n]` is the beam after `n` letters of `lastToken`, so that a key costs one step. */
-  private readonly beams: Hypothesis[][];
-  private lastToken = '';
+  /** Returns the beam after a prefix. It is cached, so that a key costs one step. */
+  private readonly getBeam = memoizeRecent(BEAM_CACHE_SIZE, (prefix): Hypothesis[] =>
+    prefix === ''
+      ? this.createStartBeam()
+      : this.extendBeam(this.getBeam(prefix.slice(0, -1)), prefix.slice(-1)),
+  );
 
   constructor(pairModel: PairModel, words: SortedStringTable) {
     this.pairModel = pairModel;
     this.words = words;
-    const state = pairModel.startState;
-    this.beams = [
-      [{ text: '', state, logProbability: 0, priority: 0, startWordId: 0, endWordId: words.rowCount }],
-    ];
   }
 
   /** `token` holds only the letters a–z. */
   decodeToken(token: string): DecodedWord[] {
-    let sharedLength = 0;
-    while (sharedLength < token.length && token[sharedLength] === this.lastToken[sharedLength])
-      sharedLength++;
-    for (let index = sharedLength; index < token.length; index++) {
-      this.beams[index + 1] = this.extendBeam(this.beams[index], token[index]);
-    }
-    this.lastToken = token;
-    return this.finishBeam(this.beams[token.length]);
+    return this.finishBeam(this.getBeam(token));
+  }
+
+  private createStartBeam(): Hypothesis[] {
+    const state = this.pairModel.startState;
+    return [
+      { text: '', state, logProbability: 0, priority: 0, startWordId: 0, endWordId: this.words.rowCount },
+    ];
   }
 
   private extendBeam(beam: readonly Hypothesis[], letter: string): Hypothesis[] {

@@ -1,10 +1,12 @@
+import { memoizeRecent } from '../memoize';
 import { findGuesses, type GuessKind } from './guesses';
 import type { Reading } from './lexicon';
 import type { UrduModels } from './models';
 import { GUESS } from './weights';
 
 const MAX_MATCH_COUNT = 14;
-const CACHE_SIZE = 256;
+/** Phrase matching rereads the last tokens on every key, and most words start with the same few letters. */
+const CACHE_SIZE = 384;
 const STRETCHED_LETTER = /(.)\1{2,}/g;
 
 /** A reading of a token, without context. Here `probability` is P(urdu | roman). */
@@ -17,24 +19,15 @@ export function coversWholeToken({ kind }: Pick<Match, 'kind'>): boolean {
 /** Merges what the lexicon knows of a token with the engine's guesses. */
 export class TokenReader {
   private readonly models: UrduModels;
-  /** Phrase matching rereads the last tokens on every key, and most words start with the same few letters. */
-  private readonly matchesByToken = new Map<string, Match[]>();
 
   constructor(models: UrduModels) {
     this.models = models;
   }
 
   /** Returns the matches for a token of the letters a–z, likeliest first. */
-  readToken(token: string): readonly Match[] {
-    const matches = this.matchesByToken.get(token) ?? this.findMatches(this.shortenStretchedLetters(token));
-    this.matchesByToken.delete(token);
-    this.matchesByToken.set(token, matches);
-    if (this.matchesByToken.size > CACHE_SIZE) {
-      const [leastRecentToken] = this.matchesByToken.keys();
-      this.matchesByToken.delete(leastRecentToken);
-    }
-    return matches;
-  }
+  readonly readToken = memoizeRecent(CACHE_SIZE, (token): readonly Match[] =>
+    this.findMatches(this.shortenStretchedLetters(token)),
+  );
 
   readWholeToken(token: string): Match[] {
     return this.readToken(token).filter(coversWholeToken);
