@@ -42,3 +42,9 @@ def run_queued_jobs():
 def delete_queued_jobs():
     with connection.cursor() as cursor:
         cursor.execute("DELETE FROM procrastinate_jobs")
+
+
+def process_payment():
+    ref = create_payment()
+    run_queued_jobs()
+    return ref

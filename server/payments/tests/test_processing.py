@@ -1,13 +1,10 @@
 import json
 import logging
-from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
-from dev.fake_easypaisa import build_merchant_settings, build_reply
+from dev.fake_easypaisa import build_reply
 from dev.fake_http_server import FakeResponse, build_json_response
-from payments import tasks
 from payments.models import Payment
 from payments.tests.support import (
     ACCOUNT,
@@ -16,9 +13,8 @@ from payments.tests.support import (
     PENDING,
     build_failure,
     create_payment,
-    delete_queued_jobs,
     get_result,
-    run_queued_jobs,
+    process_payment,
 )
 
 UNUSABLE_REPLIES = {
@@ -35,24 +31,6 @@ UNUSABLE_REPLIES = {
 }
 
 
-@pytest.fixture
-def reconcile_after(time_machine):
-    def reconcile_after(**duration):
-        time_machine.move_to(timezone.now() + timedelta(**duration))
-        tasks.reconcile_payments(timestamp=0)
-        run_queued_jobs()
-
-    return reconcile_after
-
-
-@pytest.fixture
-def replace_provider(settings, start_server):
-    def replace_provider(handler):
-        settings.EASYPAISA_MERCHANT = build_merchant_settings(start_server(handler).url)
-
-    return replace_provider
-
-
 def build_paid_handler(**overrides):
     def handle_request(request):
         order_id = json.loads(request.body)["orderId"]
@@ -60,12 +38,6 @@ def build_paid_handler(**overrides):
         return build_reply("0000", **{**fields, **overrides})
 
     return handle_request
-
-
-def process_payment():
-    ref = create_payment()
-    run_queued_jobs()
-    return ref
 
 
 @pytest.mark.parametrize(
@@ -190,152 +162,6 @@ def test_logs_rejected_credentials(settings, caplog):
     process_payment()
 
     assert "0010 (invalid credentials)" in caplog.text
-
-
-def test_pending_payment_times_out_after_three_minutes(fake_easypaisa, reconcile_after):
-    fake_easypaisa.set_outcome("paid_late")
-    ref = process_payment()
-
-    reconcile_after(minutes=3)
-
-    assert get_result(ref) == build_failure("timeout")
-
-
-def test_late_paid_overrides_a_timeout(fake_easypaisa, reconcile_after):
-    fake_easypaisa.set_outcome("paid_late")
-    ref = process_payment()
-    reconcile_after(minutes=3)
-    reconcile_after(days=30)
-
-    fake_easypaisa.set_outcome("paid")
-    reconcile_after(days=1)
-
-    assert get_result(ref) == PAID
-
-
-def test_late_paid_overrides_a_refusal(fake_easypaisa, reconcile_after):
-    fake_easypaisa.set_outcome("failed")
-    ref = process_payment()
-
-    fake_easypaisa.orders[ref].status = "PAID"
-    reconcile_after(minutes=1)
-
-    assert get_result(ref) == PAID
-
-
-def test_failed_inquiry_keeps_the_specific_reason(fake_easypaisa, reconcile_after):
-    fake_easypaisa.set_outcome("low_balance")
-    ref = process_payment()
-
-    reconcile_after(minutes=5)
-
-    assert get_result(ref) == build_failure("low_balance")
-
-
-@pytest.mark.parametrize("status", ["PENDING", "FAILED", "EXPIRED"])
-def test_paid_payment_stays_paid(fake_easypaisa, reconcile_after, status):
-    ref = process_payment()
-
-    fake_easypaisa.orders[ref].status = status
-    reconcile_after(minutes=5)
-
-    assert get_result(ref) == PAID
-
-
-def test_reversal_fails_a_paid_payment(fake_easypaisa, reconcile_after):
-    ref = process_payment()
-    reconcile_after(days=30)
-
-    fake_easypaisa.set_outcome("reversed")
-    reconcile_after(days=1)
-
-    assert get_result(ref) == build_failure("reversed")
-
-
-def test_reversal_fails_a_refusal_that_became_paid_on_its_last_check(
-    fake_easypaisa, reconcile_after
-):
-    fake_easypaisa.set_outcome("failed")
-    ref = process_payment()
-    fake_easypaisa.orders[ref].status = "PAID"
-    reconcile_after(days=2)
-
-    fake_easypaisa.set_outcome("reversed")
-    reconcile_after(days=1)
-
-    assert get_result(ref) == build_failure("reversed")
-
-
-def test_stale_paid_inquiry_does_not_undo_a_reversal(fake_easypaisa):
-    fake_easypaisa.set_outcome("reversed")
-    ref = process_payment()
-
-    fake_easypaisa.orders[ref].status = "PAID"
-    tasks.inquire_payment.defer(payment_id=Payment.objects.get().pk)
-    run_queued_jobs()
-
-    assert get_result(ref) == build_failure("reversed")
-
-
-def test_reconciliation_reaches_every_payment_in_a_backlog(
-    fake_easypaisa, reconcile_after, monkeypatch
-):
-    monkeypatch.setattr("payments.transitions.MAX_CHECKS_PER_RUN", 1)
-    fake_easypaisa.set_outcome("paid_late")
-    refs = [process_payment() for _ in range(3)]
-    fake_easypaisa.orders[refs[1]].status = "PAID"
-
-    for _ in refs:
-        reconcile_after(seconds=5)
-
-    assert get_result(refs[1]) == PAID
-
-
-def test_reconciliation_ends_after_90_days(reconcile_after):
-    process_payment()
-
-    reconcile_after(days=90)
-
-    assert Payment.objects.get().next_check_at is None
-
-
-def test_reconciliation_continues_when_switched_off(fake_easypaisa, reconcile_after, settings):
-    fake_easypaisa.set_outcome("paid_late")
-    ref = process_payment()
-
-    settings.EASYPAISA_ENABLED = False
-    fake_easypaisa.set_outcome("paid")
-    reconcile_after(seconds=5)
-
-    assert get_result(ref) == PAID
-
-
-def test_duplicate_job_does_not_call_the_provider_again(fake_easypaisa):
-    fake_easypaisa.set_outcome("paid_late")
-    process_payment()
-
-    tasks.initiate_payment.defer(payment_id=Payment.objects.get().pk)
-    run_queued_jobs()
-
-    assert fake_easypaisa.initiation_count == 1
-
-
-def test_reconciliation_initiates_a_payment_whose_job_was_lost(reconcile_after):
-    ref = create_payment()
-    delete_queued_jobs()
-
-    reconcile_after(seconds=5)
-
-    assert get_result(ref) == PAID
-
-
-def test_does_not_prompt_the_customer_after_a_long_worker_outage(fake_easypaisa, reconcile_after):
-    ref = create_payment()
-
-    reconcile_after(minutes=10)
-
-    assert get_result(ref) == build_failure("unavailable")
-    assert fake_easypaisa.initiation_count == 0
 
 
 def test_masks_the_account_of_an_initiated_payment():
