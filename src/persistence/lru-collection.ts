@@ -1,10 +1,10 @@
-import { z, type ZodType } from 'zod';
+import * as z from 'zod';
 import { createChangeEmitter, type Subscribe } from '@/utils/change-emitter';
 import { createRecordCollection, type RecordCollection } from './record-collection';
 import type { KeyValueStorage } from './storage/key-value-storage';
 
 type LruCollectionOptions<Value> = {
-  schema: ZodType<Value>;
+  schema: z.ZodType<Value>;
   capacity: number;
   getId: (record: Value) => string;
   getGroupKey: (record: Value) => string;

@@ -1,5 +1,5 @@
 import { compareDesc, differenceInHours } from 'date-fns';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Subscribe } from '@/utils/change-emitter';
 import { createRecordCollection } from './record-collection';
 import type { KeyValueStorage } from './storage/key-value-storage';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { failureReasonSchema } from '@/api/payments';
 import { createRecordCollection, type RecordCollection } from './record-collection';
 import type { StoreDefinition } from './store-registry';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { BUILT_IN_MESSAGES, BUILT_IN_MESSAGES_BY_CATEGORY } from '@/constants/built-in-messages';
 import type { Subscribe } from '@/utils/change-emitter';
 import { compareNewestFirst, createRecordCollection } from './record-collection';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createRecordCollection } from './record-collection';
 import { createMemoryStorage } from './storage/memory-storage';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createChangeEmitter, type Subscribe } from '@/utils/change-emitter';
 import { createRecordCollection } from './record-collection';
 import type { KeyValueStorage } from './storage/key-value-storage';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Subscribe } from '@/utils/change-emitter';
 import { LruCollection } from './lru-collection';
 import type { KeyValueStorage } from './storage/key-value-storage';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { QUICK_MESSAGE_STORE, userMessageSchema } from '@/persistence/quick-message-store';
 import { SETTINGS_STORE, settingsSchema } from '@/persistence/settings-store';
 import type { StoreRegistry } from '@/persistence/store-registry';
