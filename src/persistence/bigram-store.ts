@@ -43,7 +43,7 @@ function createBigramStore(storage: KeyValueStorage): BigramStore {
     schema: bigramSchema,
     capacity: MAX_BIGRAM_COUNT,
     getId: createBigramId,
-    getGroupKey: (bigram) => bigram.prevWord,
+    getGroupKeys: (bigram) => [bigram.prevWord],
   });
 
   return {

@@ -7,7 +7,8 @@ type LruCollectionOptions<Value> = {
   schema: z.ZodType<Value>;
   capacity: number;
   getId: (record: Value) => string;
-  getGroupKey: (record: Value) => string;
+  /** Returns the distinct keys of the groups that hold `record`. */
+  getGroupKeys: (record: Value) => string[];
 };
 
 /** A record collection that drops its least recently used records past `capacity`, with one index. */
@@ -28,7 +29,9 @@ export class LruCollection<Value extends { lastUsed: number }> {
     // Thousands of records are validated before the keyboard's first candidate.
     this.storedRecords = createRecordCollection(storage, z.compile(options.schema));
     this.sortedRecords = [...this.storedRecords.getRecords()].sort((a, b) => b.lastUsed - a.lastUsed);
-    for (const record of this.sortedRecords) this.getOrCreateGroup(record).push(record);
+    for (const record of this.sortedRecords) {
+      for (const groupKey of options.getGroupKeys(record)) this.getOrCreateGroup(groupKey).push(record);
+    }
   }
 
   getRecord(id: string): Value | undefined {
@@ -76,24 +79,27 @@ export class LruCollection<Value extends { lastUsed: number }> {
     this.publishChange();
   }
 
-  private getOrCreateGroup(record: Value): Value[] {
-    const groupKey = this.options.getGroupKey(record);
+  private getOrCreateGroup(groupKey: string): Value[] {
     let group = this.groupsByKey.get(groupKey);
     if (!group) this.groupsByKey.set(groupKey, (group = []));
     return group;
   }
 
   private addToIndex(record: Value): void {
-    for (const records of [this.sortedRecords, this.getOrCreateGroup(record)]) {
+    const groups = this.options.getGroupKeys(record).map((groupKey) => this.getOrCreateGroup(groupKey));
+    for (const records of [this.sortedRecords, ...groups]) {
       const index = records.findIndex(({ lastUsed }) => lastUsed <= record.lastUsed);
       records.splice(index < 0 ? records.length : index, 0, record);
     }
   }
 
   private removeFromIndex(record: Value): void {
-    const group = this.getOrCreateGroup(record);
-    for (const records of [this.sortedRecords, group]) records.splice(records.indexOf(record), 1);
-    if (group.length === 0) this.groupsByKey.delete(this.options.getGroupKey(record));
+    this.sortedRecords.splice(this.sortedRecords.indexOf(record), 1);
+    for (const groupKey of this.options.getGroupKeys(record)) {
+      const group = this.getOrCreateGroup(groupKey);
+      group.splice(group.indexOf(record), 1);
+      if (group.length === 0) this.groupsByKey.delete(groupKey);
+    }
   }
 
   private publishChange(): void {

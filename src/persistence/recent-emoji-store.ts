@@ -18,7 +18,7 @@ function createRecentEmojiStore(storage: KeyValueStorage): RecentEmojiStore {
     schema: emojiRecentSchema,
     capacity: MAX_RECENT_EMOJI_COUNT,
     getId: ({ emoji }) => emoji,
-    getGroupKey: ({ emoji }) => emoji,
+    getGroupKeys: () => [],
   });
   return {
     getRecentEmoji: () => records.getRecords().map(({ emoji }) => emoji),

@@ -43,26 +43,33 @@ function createWordId(roman: string, urdu: string): string {
   return `${roman.toLowerCase()}:${urdu}`;
 }
 
+/** Words are grouped by their first letter and by this key, which pads a one-letter `roman`. */
+function getTwoLetterKey(roman: string): string {
+  return roman.slice(0, 2).padEnd(2);
+}
+
 function createUserWordStore(storage: KeyValueStorage): UserWordStore {
   const words = new LruCollection(storage, {
     schema: userWordSchema,
     capacity: MAX_USER_WORD_COUNT,
     getId: (word) => word.id,
-    getGroupKey: (word) => word.roman[0],
+    getGroupKeys: ({ roman }) => [roman[0], getTwoLetterKey(roman)],
   });
 
   return {
     getWords: () => words.getRecords(),
     findWords(roman) {
       const token = roman.toLowerCase();
-      return words.getGroup(token[0]).filter((word) => word.roman === token);
+      return words.getGroup(getTwoLetterKey(token)).filter((word) => word.roman === token);
     },
     findCompletions(romanPrefix, limit) {
       const prefix = romanPrefix.toLowerCase();
-      const group = words.getGroup(prefix[0]);
-      return group
-        .filter(({ roman }) => roman.length > prefix.length && roman.startsWith(prefix))
-        .slice(0, limit);
+      const completions: UserWord[] = [];
+      for (const word of words.getGroup(prefix.slice(0, 2))) {
+        if (completions.length === limit) break;
+        if (word.roman.length > prefix.length && word.roman.startsWith(prefix)) completions.push(word);
+      }
+      return completions;
     },
     learnWord(roman, urdu) {
       const id = createWordId(roman, urdu);
