@@ -1,5 +1,5 @@
 import type { MessageCategory } from '@/persistence/quick-message-store';
-import { getDistanceToFrame, type Frame, type Point } from '../layouts/frame';
+import { containsPoint, type Frame, type Point } from '../layouts/frame';
 import type { KeyAction } from '../layouts/types';
 import type { EmojiTabId } from './panel';
 import type { Color, SceneNode } from './scene/types';
@@ -47,5 +47,5 @@ export function isControl(element: SceneElement): element is Control {
 }
 
 export function findControlAt(controls: readonly Control[], point: Point): Control | undefined {
-  return controls.find(({ hitFrame }) => getDistanceToFrame(point, hitFrame) === 0);
+  return controls.find(({ hitFrame }) => containsPoint(hitFrame, point));
 }

@@ -1,6 +1,6 @@
 import type { KeyboardScene, SceneLayer } from '../controller/scene/types';
 import type { KeyboardController } from '../controller/types';
-import { getDistanceToFrame } from '../layouts/frame';
+import { containsPoint } from '../layouts/frame';
 import type { KeyboardIconName } from '../layouts/icon-name';
 import { SYMBOL_NAMES } from './symbol-names';
 import type { ExtensionHost, SceneLayerName, SceneUpdate } from './types';
@@ -59,7 +59,7 @@ function createSceneUpdate(scene: KeyboardScene, sentScene: KeyboardScene | null
 function hideNextKeyboardKeyFromVoiceOver({ keys, nextKeyboardKeyFrame }: KeyboardScene): SceneLayer {
   if (!nextKeyboardKeyFrame) return keys;
   return keys.map((node) =>
-    getDistanceToFrame(node.frame, nextKeyboardKeyFrame) === 0 ? { ...node, accessibility: null } : node,
+    containsPoint(nextKeyboardKeyFrame, node.frame) ? { ...node, accessibility: null } : node,
   );
 }
 

@@ -21,6 +21,11 @@ export function getRowFrame(frame: Frame, rowIndex: number, rowCount: number): F
   return { x: frame.x, y: frame.y + rowIndex * height, width: frame.width, height };
 }
 
+/** Includes the edges of `frame`. */
+export function containsPoint(frame: Frame, { x, y }: Point): boolean {
+  return y >= frame.y && y - frame.y <= frame.height && x >= frame.x && x - frame.x <= frame.width;
+}
+
 /** Returns 0 for a point inside `frame`. */
 export function getDistanceToFrame({ x, y }: Point, frame: Frame): number {
   const distanceX = Math.max(frame.x - x, 0, x - frame.x - frame.width);

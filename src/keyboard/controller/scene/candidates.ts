@@ -1,6 +1,7 @@
 import type { Candidate } from '../../engine/types';
 import { getBounds, getColumnFrame, getRowFrame, insetFrame, type Frame } from '../../layouts/frame';
 import type { Control, SceneElement } from '../control';
+import { memoizeLastCall } from '../memoize-last-call';
 import { getLanguage, type TypingState } from '../typing';
 import {
   createIconButton,
@@ -42,11 +43,18 @@ type CandidateAppearance = {
   color: Color;
 };
 
-export function createCandidateBar(state: TypingState, isExpanded: boolean, style: SceneStyle): Control[] {
-  if (state.candidates.length === 0) return [];
-  const { geometry, theme } = style;
+/** Returns the parts of the bar that do not depend on the candidates. */
+const getBarLayout = memoizeLastCall((isExpanded: boolean, { geometry, theme }: SceneStyle) => {
   const barFrame = { ...geometry.candidatesFrame, width: geometry.candidatesFrame.width - EXPANDER_WIDTH };
   const expanderFrame = { ...barFrame, x: barFrame.x + barFrame.width, width: EXPANDER_WIDTH + 3 };
+  const expander = createIconButton(isExpanded ? COLLAPSE_BUTTON : EXPAND_BUTTON, expanderFrame, theme);
+  return { barFrame, expander };
+});
+
+export function createCandidateBar(state: TypingState, isExpanded: boolean, style: SceneStyle): Control[] {
+  if (state.candidates.length === 0) return [];
+  const { theme } = style;
+  const { barFrame, expander } = getBarLayout(isExpanded, style);
 
   const controls = arrangeCandidates(state).flatMap((candidate, columnIndex) => {
     if (!candidate) return [];
@@ -59,7 +67,7 @@ export function createCandidateBar(state: TypingState, isExpanded: boolean, styl
       color: isDefault ? theme.accent : theme.text,
     });
   });
-  return [...controls, createIconButton(isExpanded ? COLLAPSE_BUTTON : EXPAND_BUTTON, expanderFrame, theme)];
+  return [...controls, expander];
 }
 
 /** Shows, in place of the letter rows, those of `candidates` that are not in the bar. */

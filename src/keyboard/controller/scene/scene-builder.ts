@@ -1,10 +1,12 @@
 import type { Settings } from '@/persistence/settings-store';
 import { getKeyRows } from '../../layouts';
+import type { Frame } from '../../layouts/frame';
 import { PANEL_ROW } from '../../layouts/function-keys';
 import { getKeyboardGeometry } from '../../layouts/geometry';
 import type { LayoutOptions } from '../../layouts/types';
 import { isControl, type Control, type Popup, type SceneElement } from '../control';
 import type { FieldPolicy } from '../field-policy';
+import { memoizeLastCall } from '../memoize-last-call';
 import type { Panel } from '../panel';
 import type { Press } from '../touch-tracker';
 import type { KeyboardViewport } from '../types';
@@ -12,7 +14,6 @@ import type { TypingState } from '../typing';
 import { createCandidateBar, createMoreCandidates } from './candidates';
 import { createEmojiGrid, createEmojiSearchHeader, createEmojiTabs } from './emoji-panel';
 import { createKeyControls } from './keys';
-import { memoizeLastCall } from './memoize-last-call';
 import { createMessageGrid, createMessageTabs } from './messages-panel';
 import type { SceneStyle } from './nodes';
 import { createAppOnlyDialog, createForgetDialog, createSuggestionNotice } from './notices';
@@ -49,6 +50,7 @@ export class SceneBuilder {
   private readonly getKeys = memoizeLastCall(createKeys);
   private readonly getGrid = memoizeLastCall(createGrid);
   private readonly getOverlay = memoizeLastCall(createOverlay);
+  private readonly getNextKeyboardKeyFrame = memoizeLastCall(findNextKeyboardKeyFrame);
   private lastLayout: LayoutOptions | null = null;
 
   buildScene(input: SceneInput): InteractiveScene {
@@ -62,7 +64,6 @@ export class SceneBuilder {
     const header = hasWidth ? this.getHeader(panel, input.typingState, toolbar, notice, style) : EMPTY_LAYER;
     const keys = hasWidth ? this.getKeys(panel?.type, this.reuseLayout(input.layout), style) : EMPTY_LAYER;
     const overlay = this.getOverlay(modalPopup, input.presses, policy.allowsKeyPreview, style);
-    const nextKeyboardKey = keys.controls.find(({ action }) => action.type === 'showKeyboardPicker');
 
     const scene: KeyboardScene = {
       width: style.geometry.width,
@@ -74,7 +75,7 @@ export class SceneBuilder {
       grid: this.getGrid(panel, style),
       overlay: overlay.nodes,
       isOverlayModal: modalPopup !== null,
-      nextKeyboardKeyFrame: nextKeyboardKey?.hitFrame ?? null,
+      nextKeyboardKeyFrame: this.getNextKeyboardKeyFrame(keys),
       voiceSession: panel?.type === 'voice' ? panel.session : null,
     };
     return { scene, style, controls: modalPopup ? overlay.controls : keys.controls.concat(header.controls) };
@@ -82,9 +83,11 @@ export class SceneBuilder {
 
   /** Returns the previous options object if it equals `layout`. */
   private reuseLayout(layout: LayoutOptions): LayoutOptions {
-    if (!this.lastLayout || JSON.stringify(this.lastLayout) !== JSON.stringify(layout))
-      this.lastLayout = layout;
-    return this.lastLayout;
+    const { lastLayout } = this;
+    const optionNames = Object.keys(layout) as (keyof LayoutOptions)[];
+    if (lastLayout && optionNames.every((name) => lastLayout[name] === layout[name])) return lastLayout;
+    this.lastLayout = layout;
+    return layout;
   }
 }
 
@@ -142,6 +145,10 @@ function createKeys(panelType: Panel['type'] | undefined, layout: LayoutOptions,
     case 'voice':
       return EMPTY_LAYER;
   }
+}
+
+function findNextKeyboardKeyFrame(keys: Layer): Frame | null {
+  return keys.controls.find(({ action }) => action.type === 'showKeyboardPicker')?.hitFrame ?? null;
 }
 
 function createGrid(panel: Panel | null, style: SceneStyle): SceneGrid | null {

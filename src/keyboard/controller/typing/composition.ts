@@ -1,4 +1,5 @@
 import type { Candidate } from '../../engine/types';
+import { memoizeByIdentity } from './memoize-by-identity';
 import { endsWithWordCharacter } from './text-context';
 
 const WORD_KINDS = ['romanWord', 'urduWord', 'englishWord', 'verbatimToken'] as const;
@@ -88,16 +89,20 @@ export function getAllSegments({ segments, activeWord }: Composition): readonly 
   return activeWord ? [...segments, activeWord.segment] : segments;
 }
 
-export function getTextBeforeActiveWord(composition: Composition): string {
-  return composition.precedingText + joinInsertedText(composition.segments);
+/** A key reads this text many times, and it changes only between words. */
+const joinCommittedText = memoizeByIdentity(joinInsertedText);
+
+export function getTextBeforeActiveWord({ precedingText, segments }: Composition): string {
+  return precedingText + joinCommittedText(segments);
 }
 
 export function getTextBeforeCursor(composition: Composition): string {
-  return composition.precedingText + joinInsertedText(getAllSegments(composition));
+  return getTextBeforeActiveWord(composition) + (composition.activeWord?.segment.insertedText ?? '');
 }
 
 /** Commits the active word as it stands, then appends `segments`. */
 export function appendSegments(composition: Composition, segments: readonly Segment[]): Composition {
+  if (!composition.activeWord && segments.length === 0) return composition;
   return { ...composition, segments: [...getAllSegments(composition), ...segments], activeWord: null };
 }
 

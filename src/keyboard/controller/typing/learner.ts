@@ -14,11 +14,15 @@ const PREDICTABLE_WORD = /^\P{N}{1,24}$/u;
 export class Learner {
   /** Has an entry for every word seen, so that a reopened word is not counted twice. */
   private readonly learnedPairsBySegment = new WeakMap<Segment, readonly WordPair[]>();
+  /** The keys of one word share a segment list, which needs only one pass. */
+  private readonly seenSegmentLists = new WeakSet<readonly Segment[]>();
 
   constructor(private readonly stores: StoreRegistry) {}
 
   /** A word committed while `isEnabled` is false is never learned, even if learning is enabled later. */
   learnCommittedWords({ precedingText, segments }: Composition, isEnabled: boolean): void {
+    if (this.seenSegmentLists.has(segments)) return;
+    this.seenSegmentLists.add(segments);
     let text = precedingText;
     for (const segment of segments) {
       if (!this.learnedPairsBySegment.has(segment)) {

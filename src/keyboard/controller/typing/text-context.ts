@@ -1,8 +1,11 @@
+import { memoizeRecent } from '../../engine/memoize';
 import { containsUrduLetter } from '../../engine/orthography';
 import type { InputField } from '../input-field';
 
 /** The number of code units before the cursor that the functions below examine. */
 const CONTEXT_LENGTH = 64;
+/** Every key of a word asks for the words before it, and before the previous word. */
+const PREVIOUS_WORDS_CACHE_SIZE = 4;
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’]\p{L}+)*/gu;
 const TRAILING_WORD_CHARACTER = /[\p{L}\p{M}\p{N}]$/u;
@@ -25,10 +28,14 @@ export function needsSpaceBeforeWord(text: string): boolean {
   return !WORD_START.test(text.slice(-CONTEXT_LENGTH));
 }
 
-/** Returns up to two words of the last sentence in `text`, nearest last. */
-export function getPreviousWords(text: string): string[] {
-  const sentence = text.slice(-CONTEXT_LENGTH).split(SENTENCE_TERMINATOR).at(-1) ?? '';
+const findLastWords = memoizeRecent(PREVIOUS_WORDS_CACHE_SIZE, (context) => {
+  const sentence = context.split(SENTENCE_TERMINATOR).at(-1) ?? '';
   return splitWords(sentence).slice(-2);
+});
+
+/** Returns up to two words of the last sentence in `text`, nearest last. */
+export function getPreviousWords(text: string): readonly string[] {
+  return findLastWords(text.slice(-CONTEXT_LENGTH));
 }
 
 /** True if the last word on the last line of `text` is Urdu. Emoji and symbols after it are skipped. */
@@ -65,7 +72,7 @@ export function needsCapital(text: string, capitalization: InputField['capitaliz
 export function splitWordPrefix(
   text: string,
   letterPattern: RegExp,
-): { previousWords: string[]; wordPrefix: string } {
+): { previousWords: readonly string[]; wordPrefix: string } {
   let splitIndex = text.length;
   while (splitIndex > 0 && letterPattern.test(text[splitIndex - 1])) splitIndex--;
   return { previousWords: getPreviousWords(text.slice(0, splitIndex)), wordPrefix: text.slice(splitIndex) };

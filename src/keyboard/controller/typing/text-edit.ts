@@ -1,10 +1,4 @@
-import {
-  getAllSegments,
-  getTextBeforeCursor,
-  joinInsertedText,
-  type Composition,
-  type Segment,
-} from './composition';
+import { getAllSegments, getTextBeforeCursor, type Composition, type Segment } from './composition';
 
 /** Hosts return only a window of the text. Two windows that share this many code units match. */
 const MIN_OVERLAP_LENGTH = 32;
@@ -23,12 +17,12 @@ export function computeTextEdit(before: Composition, after: Composition): TextEd
   const oldSegments = getAllSegments(before);
   const newSegments = getAllSegments(after);
   let sharedCount = 0;
-  while (sharedCount < oldSegments.length && oldSegments[sharedCount] === newSegments[sharedCount])
+  let sharedLength = Math.min(before.precedingText.length, after.precedingText.length);
+  while (sharedCount < oldSegments.length && oldSegments[sharedCount] === newSegments[sharedCount]) {
+    sharedLength += oldSegments[sharedCount].insertedText.length;
     sharedCount++;
+  }
 
-  const sharedLength =
-    Math.min(before.precedingText.length, after.precedingText.length) +
-    joinInsertedText(oldSegments.slice(0, sharedCount)).length;
   return {
     expectedText: getTextBeforeCursor(before).slice(sharedLength),
     replacementText: getTextBeforeCursor(after).slice(sharedLength),

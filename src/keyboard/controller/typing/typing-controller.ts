@@ -2,8 +2,9 @@ import { createLearnedVocabulary } from '@/persistence/learned-vocabulary';
 import { SETTINGS_STORE } from '@/persistence/settings-store';
 import type { StoreRegistry } from '@/persistence/store-registry';
 import { createChangeEmitter, type Subscribe, type Unsubscribe } from '@/utils/change-emitter';
-import type { Candidate } from '../../engine/types';
+import type { Candidate, LearnedVocabulary } from '../../engine/types';
 import { DEFAULT_INPUT_FIELD, type InputField } from '../input-field';
+import { memoizeLastCall } from '../memoize-last-call';
 import type { TextEditor } from '../text-editor';
 import { EMPTY_COMPOSITION, type Composition } from './composition';
 import type { EngineProvider } from './engine-provider';
@@ -22,7 +23,9 @@ export type TypingDependencies = { stores: StoreRegistry; engines: EngineProvide
 class QueuedTypingController implements TypingController {
   private readonly queue = new SerialQueue();
   private readonly changes = createChangeEmitter();
+  private readonly getPolicy = memoizeLastCall(getEffectivePolicy);
   private readonly modeSelector: ModeSelector;
+  private readonly vocabulary: LearnedVocabulary;
   private field = DEFAULT_INPUT_FIELD;
   private session: TypingSession | null = null;
   private subscriptions: Unsubscribe[] = [];
@@ -34,6 +37,7 @@ class QueuedTypingController implements TypingController {
 
   constructor(private readonly dependencies: TypingDependencies) {
     this.modeSelector = new ModeSelector(dependencies.stores.getStore(SETTINGS_STORE));
+    this.vocabulary = createLearnedVocabulary(dependencies.stores);
     this.state = this.computeState();
   }
 
@@ -117,14 +121,14 @@ class QueuedTypingController implements TypingController {
 
   private createContext(): TypingContext {
     const { stores, engines } = this.dependencies;
-    const policy = getEffectivePolicy(this.field, stores.getStore(SETTINGS_STORE).getSettings());
+    const policy = this.getPolicy(this.field, stores.getStore(SETTINGS_STORE).getSettings());
     return {
       field: this.field,
       policy,
       mode: policy.allowsConversion ? this.modeSelector.getMode() : 'english',
       latinState: policy.allowsConversion ? this.modeSelector.getLatinState() : 'off',
       engines,
-      vocabulary: createLearnedVocabulary(stores),
+      vocabulary: this.vocabulary,
     };
   }
 
