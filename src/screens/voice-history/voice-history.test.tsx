@@ -4,15 +4,13 @@ import { createTestServices, pressButton, renderApp } from '@tests/support/rende
 
 async function renderHistory() {
   const services = createTestServices();
-  services.stores
-    .getStore(VOICE_RESULT_STORE)
-    .saveResult({
-      id: 'greeting',
-      mode: 'ur_en',
-      urduText: 'سلام',
-      englishText: 'Hello.',
-      createdAt: new Date().toISOString(),
-    });
+  services.stores.getStore(VOICE_RESULT_STORE).saveResult({
+    id: 'greeting',
+    mode: 'ur_en',
+    urduText: 'سلام',
+    englishText: 'Hello.',
+    createdAt: new Date().toISOString(),
+  });
   await renderApp('/voice', services);
   await pressButton('History');
 }
