@@ -2,10 +2,11 @@ import * as fc from 'fast-check';
 import { joinRows, SortedStringTable } from '../sorted-string-table';
 import { getEditCost } from './edit-cost';
 import { findSimilarRows } from './edit-search';
+import { WordTrie } from './word-trie';
 
 function findSimilarWords(words, typedWord, limits) {
   const table = new SortedStringTable(joinRows([...words].sort()));
-  return findSimilarRows(table, typedWord, limits)
+  return findSimilarRows(new WordTrie(table), typedWord, limits)
     .map((rowIndex) => table.getRow(rowIndex))
     .sort();
 }

@@ -1,4 +1,5 @@
 import { ROW_END_CHAR_CODE, type SortedStringTable } from '../sorted-string-table';
+import type { TrieNode, WordTrie } from './word-trie';
 
 /** A transposition spans two characters. */
 const MAX_EDIT_LENGTH = 2;
@@ -10,59 +11,39 @@ export type EditLimits = {
   fixedPrefixLength: number;
 };
 
-/** Returns the indexes of the rows within `limits` of `word`, by walking `table` as a trie. */
-export function findSimilarRows(table: SortedStringTable, word: string, limits: EditLimits): number[] {
+/** Returns the indexes of the rows of `trie` within `limits` of `word`. */
+export function findSimilarRows(trie: WordTrie, word: string, limits: EditLimits): number[] {
   const charCodes = [...word.split('').map((character) => character.charCodeAt(0)), ROW_END_CHAR_CODE];
-  const minLastEditIndex = findMinLastEditIndex(table, word, limits.fixedPrefixLength);
+  const minLastEditIndex = findMinLastEditIndex(trie.table, word, limits.fixedPrefixLength);
   const rowIndexes = new Set<number>();
 
-  /** Matches `word` from `index` against the rows from `start` to `end`, which agree before `column`. */
-  function matchSuffix(start: number, end: number, column: number, index: number, editCount: number): void {
-    for (; index <= word.length; index++, column++) {
+  /** Matches `word` from `index` against the rows below `node`, with up to `editCount` edits. */
+  function matchSuffix(node: TrieNode | undefined, index: number, editCount: number): void {
+    for (; node && index <= word.length; index++) {
       if (editCount > 0 && index >= (editCount === 1 ? minLastEditIndex : limits.fixedPrefixLength)) {
-        applyEdits(start, end, column, index, editCount - 1);
+        applyEdits(node, index, editCount - 1);
       }
-      const charCode = charCodes[index];
-      start = table.findLowerBound(start, end, column, charCode);
-      if (start === end || table.getCharCode(start, column) !== charCode) return;
-      end = table.findLowerBound(start + 1, end, column, charCode + 1);
+      node = trie.findChild(node, charCodes[index]);
     }
-    rowIndexes.add(start);
+    if (node) rowIndexes.add(node.start);
   }
 
   /** Tries each edit at `index`; `editCount` more may follow it. */
-  function applyEdits(start: number, end: number, column: number, index: number, editCount: number): void {
+  function applyEdits(node: TrieNode, index: number, editCount: number): void {
     const isInsideWord = index < word.length;
-    if (isInsideWord) matchSuffix(start, end, column, index + 1, editCount); // Deletion
-    for (let childStart = start; childStart < end;) {
-      const charCode = table.getCharCode(childStart, column);
-      const childEnd = table.findLowerBound(childStart + 1, end, column, charCode + 1);
+    if (isInsideWord) matchSuffix(node, index + 1, editCount); // Deletion
+    for (const child of trie.getChildren(node)) {
       // Inserting the character that `word` has here equals inserting it at the next index.
-      if (charCode !== ROW_END_CHAR_CODE && charCode !== charCodes[index]) {
-        matchSuffix(childStart, childEnd, column + 1, index, editCount); // Insertion
-        if (isInsideWord) matchSuffix(childStart, childEnd, column + 1, index + 1, editCount); // Substitution
-        if (charCode === charCodes[index + 1]) {
-          matchTransposition(childStart, childEnd, column + 1, index, editCount);
-        }
+      if (child.charCode === ROW_END_CHAR_CODE || child.charCode === charCodes[index]) continue;
+      matchSuffix(child, index, editCount); // Insertion
+      if (isInsideWord) matchSuffix(child, index + 1, editCount); // Substitution
+      if (child.charCode === charCodes[index + 1]) {
+        matchSuffix(trie.findChild(child, charCodes[index]), index + 2, editCount); // Transposition
       }
-      childStart = childEnd;
     }
   }
 
-  /** The rows have matched the character after `index`; matches the one at `index` next. */
-  function matchTransposition(
-    start: number,
-    end: number,
-    column: number,
-    index: number,
-    editCount: number,
-  ): void {
-    const childStart = table.findLowerBound(start, end, column, charCodes[index]);
-    const childEnd = table.findLowerBound(childStart, end, column, charCodes[index] + 1);
-    if (childStart < childEnd) matchSuffix(childStart, childEnd, column + 1, index + 2, editCount);
-  }
-
-  matchSuffix(0, table.rowCount, 0, 0, limits.maxEditCount);
+  matchSuffix(trie.root, 0, limits.maxEditCount);
   return [...rowIndexes];
 }
 

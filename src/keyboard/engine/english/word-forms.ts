@@ -7,6 +7,7 @@ export type AffixedWord = { prefix: string; stem: string; suffix: string };
 
 /** Returns the form in which `word` is looked up: lower case, no accents, ASCII apostrophes. */
 export function getWordKey(word: string): string {
+  if (isWordKey(word)) return word;
   return word.toLowerCase().normalize('NFD').replace(ACCENTS, '').replace(/’/g, "'");
 }
 

@@ -1,15 +1,12 @@
-import { memoizeRecent } from '../memoize';
 import type { Candidate, EnglishEngine, EnglishSuggestions, PredictionQuery, WordQuery } from '../types';
 import { canAutocorrect } from './autocorrect';
 import type { Completer } from './completer';
-import { findCorrections, findNearestWordIds } from './corrections';
+import { Corrector } from './corrections';
 import type { EnglishDictionary } from './dictionary';
 import { rankSuggestions, type Suggestion } from './suggestion';
 import { getWordKey, isWordKey, matchLetterCase, splitAffixes, type AffixedWord } from './word-forms';
 
 const FINAL_APOSTROPHE = /['’]$/;
-/** Most words start with the same few letters. */
-const EDIT_SEARCH_CACHE_SIZE = 512;
 
 type Ranking = {
   suggestions: Suggestion[];
@@ -21,13 +18,12 @@ type Ranking = {
 export class WordSuggester implements EnglishEngine {
   private readonly dictionary: EnglishDictionary;
   private readonly completer: Completer;
-  private readonly findNearestWordIds = memoizeRecent(EDIT_SEARCH_CACHE_SIZE, (key) =>
-    findNearestWordIds(this.dictionary.model, key),
-  );
+  private readonly corrector: Corrector;
 
   constructor(dictionary: EnglishDictionary, completer: Completer) {
     this.dictionary = dictionary;
     this.completer = completer;
+    this.corrector = new Corrector(dictionary.model);
   }
 
   predictNextWords({ previousWords, limit }: PredictionQuery): Candidate[] {
@@ -54,6 +50,7 @@ export class WordSuggester implements EnglishEngine {
 
   /** Moves the suffix into the stem if together they begin a dictionary word (don', it's). */
   private joinContraction({ prefix, stem, suffix }: AffixedWord): AffixedWord {
+    if (suffix === '') return { prefix, stem, suffix };
     const { start, end } = this.dictionary.model.words.findPrefixRange(getWordKey(stem + suffix));
     return start < end ? { prefix, stem: stem + suffix, suffix: '' } : { prefix, stem, suffix };
   }
@@ -64,7 +61,7 @@ export class WordSuggester implements EnglishEngine {
     const key = getWordKey(query.typedWord);
     const previousWords = query.previousWords.map(getWordKey);
     const context = dictionary.model.findContext(previousWords);
-    const corrections = findCorrections(dictionary.model, key, context, this.findNearestWordIds(key));
+    const corrections = this.corrector.findCorrections(key, context);
     const matches = [
       ...completer.findCompletions(key, { previousWords, limit: query.limit }),
       ...corrections,
