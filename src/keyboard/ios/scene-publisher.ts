@@ -1,9 +1,8 @@
 import type { KeyboardScene, SceneLayer } from '../controller/scene/types';
 import type { KeyboardController } from '../controller/types';
 import { containsPoint } from '../layouts/frame';
-import type { KeyboardIconName } from '../layouts/icon-name';
 import { SYMBOL_NAMES } from './symbol-names';
-import type { ExtensionHost, SceneLayerName, SceneUpdate } from './types';
+import type { ExtensionHost, ExtensionNode, SceneUpdate } from './types';
 
 /** Sends Swift the changed layers of the controller's scene, once for each burst of changes. */
 export class ScenePublisher {
@@ -34,22 +33,21 @@ export class ScenePublisher {
   private sendUpdate(): void {
     this.isUpdateScheduled = false;
     const scene = this.controller.getScene();
-    this.host.renderScene(JSON.stringify(createSceneUpdate(scene, this.sentScene), replaceIconName));
+    this.host.renderScene(JSON.stringify(createSceneUpdate(scene, this.sentScene)));
     this.sentScene = scene;
   }
 }
 
 function createSceneUpdate(scene: KeyboardScene, sentScene: KeyboardScene | null): SceneUpdate {
-  const getChangedLayer = <Name extends SceneLayerName>(name: Name): KeyboardScene[Name] | undefined =>
-    scene[name] === sentScene?.[name] ? undefined : scene[name];
+  const { header, keys, grid, overlay } = scene;
   return {
     height: scene.height,
     backgroundColor: scene.backgroundColor,
-    header: getChangedLayer('header'),
-    keys: getChangedLayer('keys') && hideNextKeyboardKeyFromVoiceOver(scene),
-    grid: getChangedLayer('grid'),
-    overlay: getChangedLayer('overlay'),
-    hasGrid: scene.grid !== null,
+    header: header === sentScene?.header ? undefined : replaceIconNames(header),
+    keys: keys === sentScene?.keys ? undefined : replaceIconNames(hideNextKeyboardKeyFromVoiceOver(scene)),
+    grid: grid === sentScene?.grid ? undefined : grid,
+    overlay: overlay === sentScene?.overlay ? undefined : replaceIconNames(overlay),
+    hasGrid: grid !== null,
     isOverlayModal: scene.isOverlayModal,
     nextKeyboardKeyFrame: scene.nextKeyboardKeyFrame,
   };
@@ -63,6 +61,11 @@ function hideNextKeyboardKeyFromVoiceOver({ keys, nextKeyboardKeyFrame }: Keyboa
   );
 }
 
-function replaceIconName(key: string, value: unknown): unknown {
-  return key === 'icon' ? SYMBOL_NAMES[value as KeyboardIconName] : value;
+function replaceIconNames(layer: SceneLayer): ExtensionNode[] {
+  return layer.map((node) => ({
+    ...node,
+    contents: node.contents.map((content) =>
+      content.kind === 'icon' ? { ...content, icon: SYMBOL_NAMES[content.icon] } : content,
+    ),
+  }));
 }
