@@ -1,4 +1,5 @@
 import type { Settings } from '@/persistence/settings-store';
+import { memoizeRecent } from '../../engine/memoize';
 import { getKeyRows } from '../../layouts';
 import type { Frame } from '../../layouts/frame';
 import { PANEL_ROW } from '../../layouts/function-keys';
@@ -40,6 +41,8 @@ export type InteractiveScene = { scene: KeyboardScene; controls: readonly Contro
 type Layer = { nodes: SceneLayer; controls: readonly Control[] };
 
 const EMPTY_LAYER: Layer = { nodes: [], controls: [] };
+/** Shift alternates between two layouts, often several times in one Urdu word. */
+const KEY_LAYER_CACHE_SIZE = 2;
 
 /** Builds scenes, and reuses each layer whose inputs have not changed. */
 export class SceneBuilder {
@@ -47,11 +50,10 @@ export class SceneBuilder {
   private readonly getToolbar = memoizeLastCall(createToolbar);
   private readonly getNotice = memoizeLastCall(createSuggestionNotice);
   private readonly getHeader = memoizeLastCall(createHeader);
-  private readonly getKeys = memoizeLastCall(createKeys);
+  private readonly getKeyLayerCache = memoizeLastCall(createKeyLayerCache);
   private readonly getGrid = memoizeLastCall(createGrid);
   private readonly getOverlay = memoizeLastCall(createOverlay);
   private readonly getNextKeyboardKeyFrame = memoizeLastCall(findNextKeyboardKeyFrame);
-  private lastLayout: LayoutOptions | null = null;
 
   buildScene(input: SceneInput): InteractiveScene {
     const { viewport, settings, policy, panel, modalPopup } = input;
@@ -62,7 +64,8 @@ export class SceneBuilder {
     const notice = this.getNotice(policy, settings.conversionEnabled, style);
     const hasWidth = viewport.width > 0;
     const header = hasWidth ? this.getHeader(panel, input.typingState, toolbar, notice, style) : EMPTY_LAYER;
-    const keys = hasWidth ? this.getKeys(panel?.type, this.reuseLayout(input.layout), style) : EMPTY_LAYER;
+    const getKeys = this.getKeyLayerCache(panel?.type, style);
+    const keys = hasWidth ? getKeys(JSON.stringify(input.layout)) : EMPTY_LAYER;
     const overlay = this.getOverlay(modalPopup, input.presses, policy.allowsKeyPreview, style);
 
     const scene: KeyboardScene = {
@@ -79,15 +82,6 @@ export class SceneBuilder {
       voiceSession: panel?.type === 'voice' ? panel.session : null,
     };
     return { scene, style, controls: modalPopup ? overlay.controls : keys.controls.concat(header.controls) };
-  }
-
-  /** Returns the previous options object if it equals `layout`. */
-  private reuseLayout(layout: LayoutOptions): LayoutOptions {
-    const { lastLayout } = this;
-    const optionNames = Object.keys(layout) as (keyof LayoutOptions)[];
-    if (lastLayout && optionNames.every((name) => lastLayout[name] === layout[name])) return lastLayout;
-    this.lastLayout = layout;
-    return layout;
   }
 }
 
@@ -129,6 +123,15 @@ function createHeader(
     case 'voice':
       return EMPTY_LAYER;
   }
+}
+
+function createKeyLayerCache(
+  panelType: Panel['type'] | undefined,
+  style: SceneStyle,
+): (layoutJson: string) => Layer {
+  return memoizeRecent(KEY_LAYER_CACHE_SIZE, (layoutJson) =>
+    createKeys(panelType, JSON.parse(layoutJson), style),
+  );
 }
 
 function createKeys(panelType: Panel['type'] | undefined, layout: LayoutOptions, style: SceneStyle): Layer {

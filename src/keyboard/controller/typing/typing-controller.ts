@@ -31,6 +31,7 @@ class QueuedTypingController implements TypingController {
   private subscriptions: Unsubscribe[] = [];
   private isContextStale = false;
   private state: TypingState;
+  private stateJson: string;
 
   readonly subscribe: Subscribe = this.changes.subscribe;
   readonly getState = (): TypingState => this.state;
@@ -39,6 +40,7 @@ class QueuedTypingController implements TypingController {
     this.modeSelector = new ModeSelector(dependencies.stores.getStore(SETTINGS_STORE));
     this.vocabulary = createLearnedVocabulary(dependencies.stores);
     this.state = this.computeState();
+    this.stateJson = JSON.stringify(this.state);
   }
 
   getExpandedCandidates(): readonly Candidate[] {
@@ -144,8 +146,10 @@ class QueuedTypingController implements TypingController {
 
   private publishState(): void {
     const state = this.computeState();
-    if (JSON.stringify(state) === JSON.stringify(this.state)) return;
+    const stateJson = JSON.stringify(state);
+    if (stateJson === this.stateJson) return;
     this.state = state;
+    this.stateJson = stateJson;
     this.changes.emitChange();
   }
 }
