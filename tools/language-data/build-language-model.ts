@@ -1,8 +1,9 @@
+import { createAlphabet, encodeLetters } from '@/keyboard/engine/alphabet';
 import { LanguageModel, type LanguageModelData } from '@/keyboard/engine/language-model';
 import { getContextKey, type NgramTable } from '@/keyboard/engine/ngram-table';
 import { packIntegers } from '@/keyboard/engine/packed-integers';
 import { packProbabilities } from '@/keyboard/engine/packed-probabilities';
-import { joinRows } from '@/keyboard/engine/sorted-string-table';
+import { joinRows, SortedStringTable } from '@/keyboard/engine/sorted-string-table';
 import { addCount, SENTENCE_START, sumValues, type Counts } from './counts';
 
 /** Absolute discounting: what each seen n-gram gives up to unseen ones. */
@@ -46,6 +47,14 @@ export function mixWordFrequencies(corpora: readonly Corpus[], discount = 0): Co
       addCount(frequencies, word, (weight * (count - discount)) / totalCount);
   }
   return frequencies;
+}
+
+/** Returns `data` with its word list stored as ASCII digits. */
+export function encodeWordList(data: LanguageModelData): LanguageModelData {
+  const table = new SortedStringTable(data.words);
+  const words = Array.from({ length: table.rowCount }, (_, wordId) => table.getRow(wordId));
+  const alphabet = createAlphabet(words);
+  return { ...data, words: joinRows(words.map((word) => encodeLetters(word, alphabet))), alphabet };
 }
 
 export function buildLanguageModel(source: LanguageModelSource): LanguageModelData {

@@ -11,6 +11,14 @@ const BUILDERS: Record<string, (sourceDirectory: string) => unknown> = {
   emoji: buildEmojiData,
 };
 
+/** Returns JSON with non-ASCII characters escaped, because an all-ASCII file loads faster. */
+function serializeAsAscii(data: unknown): string {
+  return JSON.stringify(data).replace(
+    /[\u0080-\uFFFF]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 const [sourceDirectory, ...requestedNames] = process.argv.slice(2);
 const allNames = Object.keys(BUILDERS);
 
@@ -25,7 +33,7 @@ if (!existsSync(sourceDirectory)) {
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const name of requestedNames.length > 0 ? requestedNames : allNames) {
-  const json = `${JSON.stringify(BUILDERS[name](sourceDirectory))}\n`;
+  const json = `${serializeAsAscii(BUILDERS[name](sourceDirectory))}\n`;
   writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.json`), json);
   console.log(`${name}.json: ${(Buffer.byteLength(json) / 1e6).toFixed(2)} MB`);
 }

@@ -1,3 +1,4 @@
+import type { Alphabet } from './alphabet';
 import { memoizeRecent } from './memoize';
 import {
   findLikeliestWordIds,
@@ -13,10 +14,14 @@ import { SortedStringTable, type RowRange } from './sorted-string-table';
 export const UNKNOWN_WORD_ID = -1;
 /** Every key of a word asks for the same few contexts. */
 const CONTEXT_CACHE_SIZE = 16;
+/** Previous words, learned words and letter names recur from key to key. */
+const WORD_ID_CACHE_SIZE = 256;
 
 export type LanguageModelData = {
   /** A sorted string table. A word's id is its row index; the id after the last is the sentence start. */
   words: string;
+  /** The encoding of `words`, for a language that is not written in ASCII. */
+  alphabet?: Alphabet;
   wordProbabilities: PackedProbabilities;
   /** Bigrams, then trigrams if the language has them. */
   ngramTables: NgramTable[];
@@ -36,15 +41,13 @@ export class LanguageModel {
   );
 
   constructor(data: LanguageModelData) {
-    this.words = new SortedStringTable(data.words);
+    this.words = new SortedStringTable(data.words, data.alphabet);
     this.data = data;
     this.offensiveWordIds = new Set(data.offensiveWordIds);
   }
 
   /** Returns `UNKNOWN_WORD_ID` if `word` is not in the word list. */
-  findWordId(word: string): number {
-    return this.words.findRow(word);
-  }
+  readonly findWordId = memoizeRecent(WORD_ID_CACHE_SIZE, (word) => this.words.findRow(word));
 
   getWord(wordId: number): string {
     return this.words.getRow(wordId);
@@ -82,7 +85,9 @@ export class LanguageModel {
 
   /** Returns the natural logarithm of P(word | context), or of P(word) for an empty context. */
   getLogProbability(wordId: number, context: WordContext = []): number {
-    let probability = Math.exp(readLogProbability(this.data.wordProbabilities, wordId));
+    const unigramLogProbability = readLogProbability(this.data.wordProbabilities, wordId);
+    if (context.length === 0) return unigramLogProbability;
+    let probability = Math.exp(unigramLogProbability);
     for (const group of context) {
       probability = getNgramProbability(group, wordId) + group.backoffWeight * probability;
     }

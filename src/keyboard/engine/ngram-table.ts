@@ -3,6 +3,7 @@ import {
   findInteger,
   findLowerBound,
   readInteger,
+  scanForInteger,
   type PackedIntegers,
 } from './packed-integers';
 import { findLikeliestIndexes, readLogProbability, type PackedProbabilities } from './packed-probabilities';
@@ -42,7 +43,7 @@ export function findNgramGroup(table: NgramTable, contextKey: number): NgramGrou
 
 /** Returns the n-gram's own share of the probability, without the lower orders; 0 if it is not stored. */
 export function getNgramProbability({ table, start, end }: NgramGroup, wordId: number): number {
-  const index = findInteger(table.wordIds, wordId, start, end);
+  const index = scanForInteger(table.wordIds, wordId, start, end);
   return index < 0 ? 0 : Math.exp(readLogProbability(table.probabilities, index));
 }
 

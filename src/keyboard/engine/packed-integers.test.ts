@@ -1,4 +1,4 @@
-import { findInteger, packIntegers, readInteger } from './packed-integers';
+import { findInteger, packIntegers, readInteger, scanForInteger } from './packed-integers';
 
 const VALUES = [0, 57, 91, 92, 8464, 13_000_000_000];
 
@@ -14,4 +14,10 @@ test('finds the index of a value', () => {
 
 test('does not find a value past the end of the range', () => {
   expect(findInteger(packIntegers(VALUES), 92, 0, 3)).toBe(-1);
+});
+
+test('scans past matching digits that span two integers', () => {
+  const integers = packIntegers([1, 2 * 92, 92 + 2]);
+
+  expect(scanForInteger(integers, 92 + 2, 0, 3)).toBe(2);
 });

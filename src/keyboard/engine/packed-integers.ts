@@ -12,15 +12,17 @@ export function packIntegers(values: readonly number[]): PackedIntegers {
   const maxValue = values.reduce((max, value) => Math.max(max, value), 0);
   let width = 1;
   while (RADIX ** width <= maxValue) width++;
+  return { width, digits: values.map((value) => encodeInteger(value, width)).join('') };
+}
 
-  const digits = values.map((value) => {
-    let text = '';
-    for (let power = width - 1; power >= 0; power--) {
-      text += encodeDigit(Math.floor(value / RADIX ** power) % RADIX);
-    }
-    return text;
-  });
-  return { width, digits: digits.join('') };
+function encodeInteger(value: number, width: number): string {
+  let text = '';
+  while (text.length < width) {
+    const digit = value % RADIX;
+    text = encodeDigit(digit) + text;
+    value = (value - digit) / RADIX;
+  }
+  return text;
 }
 
 export function encodeDigit(digit: number): string {
@@ -57,4 +59,19 @@ export function findLowerBound(integers: PackedIntegers, value: number, start: n
 export function findInteger(integers: PackedIntegers, value: number, start: number, end: number): number {
   const index = findLowerBound(integers, value, start, end);
   return index < end && readInteger(integers, index) === value ? index : -1;
+}
+
+/** `findInteger` by native substring search, which without a JIT is faster for a few thousand integers. */
+export function scanForInteger(integers: PackedIntegers, value: number, start: number, end: number): number {
+  const { width, digits } = integers;
+  const rangeDigits = digits.slice(start * width, end * width);
+  const valueDigits = encodeInteger(value, width);
+  let offset = rangeDigits.indexOf(valueDigits);
+  while (offset >= 0) {
+    // A match can span two integers, so it must be verified.
+    const index = start + Math.floor(offset / width);
+    if (readInteger(integers, index) === value) return index;
+    offset = rangeDigits.indexOf(valueDigits, offset + 1);
+  }
+  return -1;
 }

@@ -1,9 +1,9 @@
 import { encodeDigit, RADIX, readDigit } from './packed-integers';
 
 /** Nats per digit. The smallest probability that one digit holds is about 1e-10. */
-const LOG_STEP = 0.25;
+export const LOG_STEP = 0.25;
 
-/** One digit per probability: its negative logarithm, quantized. */
+/** One digit per probability. The digit is its cost: the negative logarithm in units of `LOG_STEP`. */
 export type PackedProbabilities = string;
 
 export function packProbabilities(probabilities: readonly number[]): PackedProbabilities {

@@ -1,3 +1,5 @@
+import { decodeLetters, encodeLetters, type Alphabet } from './alphabet';
+
 const ROW_TERMINATOR = '\n';
 
 /** What `getCharCode` returns directly after a row's last character. It sorts before every letter. */
@@ -16,8 +18,10 @@ export class SortedStringTable {
   readonly rowCount: number;
   private readonly text: string;
   private readonly rowOffsets: Uint32Array;
+  private readonly alphabet?: Alphabet;
 
-  constructor(text: string) {
+  /** Pass `alphabet` if the rows of `text` are encoded with one. */
+  constructor(text: string, alphabet?: Alphabet) {
     const rowOffsets = [0];
     for (let end = text.indexOf(ROW_TERMINATOR); end >= 0; end = text.indexOf(ROW_TERMINATOR, end + 1)) {
       rowOffsets.push(end + 1);
@@ -25,10 +29,17 @@ export class SortedStringTable {
     this.text = text;
     this.rowOffsets = new Uint32Array(rowOffsets);
     this.rowCount = rowOffsets.length - 1;
+    this.alphabet = alphabet;
+  }
+
+  /** Returns `text` as the table stores it. `getCharCode` and `findLowerBound` use these character codes. */
+  encodeText(text: string): string {
+    return this.alphabet ? encodeLetters(text, this.alphabet) : text;
   }
 
   getRow(rowIndex: number): string {
-    return this.text.slice(this.rowOffsets[rowIndex], this.rowOffsets[rowIndex + 1] - 1);
+    const storedRow = this.getStoredRow(rowIndex);
+    return this.alphabet ? decodeLetters(storedRow, this.alphabet) : storedRow;
   }
 
   /** `column` must not exceed the row's length. */
@@ -38,19 +49,21 @@ export class SortedStringTable {
 
   /** Returns the index of `row`, or -1. */
   findRow(row: string): number {
-    const rowIndex = this.findFirstRowFrom(row);
-    return rowIndex < this.rowCount && this.getRow(rowIndex) === row ? rowIndex : -1;
+    const key = this.encodeText(row);
+    const rowIndex = this.findFirstRowFrom(key);
+    return rowIndex < this.rowCount && this.getStoredRow(rowIndex) === key ? rowIndex : -1;
   }
 
   findPrefixRange(prefix: string): RowRange {
-    return {
-      start: this.findFirstRowFrom(prefix),
-      end: this.findFirstRowFrom(`${prefix}\uFFFF`),
-    };
+    if (prefix === '') return { start: 0, end: this.rowCount };
+    const key = this.encodeText(prefix);
+    const nextKey = key.slice(0, -1) + String.fromCharCode(key.charCodeAt(key.length - 1) + 1);
+    return { start: this.findFirstRowFrom(key), end: this.findFirstRowFrom(nextKey) };
   }
 
   hasRowEndingWith({ start, end }: RowRange, suffix: string): boolean {
-    return this.text.slice(this.rowOffsets[start], this.rowOffsets[end]).includes(suffix + ROW_TERMINATOR);
+    const rangeText = this.text.slice(this.rowOffsets[start], this.rowOffsets[end]);
+    return rangeText.includes(this.encodeText(suffix) + ROW_TERMINATOR);
   }
 
   /**
@@ -68,6 +81,10 @@ export class SortedStringTable {
       else end = middle;
     }
     return start;
+  }
+
+  private getStoredRow(rowIndex: number): string {
+    return this.text.slice(this.rowOffsets[rowIndex], this.rowOffsets[rowIndex + 1] - 1);
   }
 
   private findFirstRowFrom(key: string): number {

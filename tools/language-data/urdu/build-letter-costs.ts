@@ -1,4 +1,5 @@
 import { packIntegers, type PackedIntegers } from '@/keyboard/engine/packed-integers';
+import { LOG_STEP } from '@/keyboard/engine/packed-probabilities';
 import type { SortedStringTable } from '@/keyboard/engine/sorted-string-table';
 import { LETTER_COST_STEP } from '@/keyboard/engine/urdu/data';
 import { PairModel, WORD_END, type PairModelData, type Transition } from '@/keyboard/engine/urdu/pair-model';
@@ -8,7 +9,7 @@ import { addCount, sumValues } from '../counts';
 const MIN_STATE_SHARE = 0.003;
 /** The longest run of Roman letters that stand for no Urdu letter, as `ha` in `shah`. */
 const MAX_SILENT_RUN = 2;
-const MIN_SILENT_LOG_PROBABILITY = -5;
+const MAX_SILENT_COST = 5 / LOG_STEP;
 
 /** The total probability of reaching each state of the pair model with some Urdu prefix. */
 type Frontier = Map<number, number>;
@@ -56,7 +57,7 @@ class SpellingSummer {
     this.lastWord = word;
     return sumValues(
       [...this.frontiers[word.length]].map(
-        ([state, probability]) => probability * Math.exp(this.pairModel.getEndLogProbability(state)),
+        ([state, probability]) => probability * Math.exp(-LOG_STEP * this.pairModel.getEndCost(state)),
       ),
     );
   }
@@ -75,8 +76,9 @@ class SpellingSummer {
 
   private advanceFrontier(source: Frontier, urduLetters: string, target: Frontier): void {
     for (const [state, probability] of source) {
-      for (const { nextState, logProbability } of this.findTransitions(state, urduLetters)) {
-        addCount(target, nextState, probability * Math.exp(logProbability));
+      for (const transition of this.findTransitions(state, urduLetters)) {
+        const nextState = this.pairModel.getNextState(transition);
+        addCount(target, nextState, probability * Math.exp(-LOG_STEP * transition.cost));
       }
     }
   }
@@ -90,13 +92,13 @@ class SpellingSummer {
     }
     const { romanLetters, byState } = this.transitionCache.get(urduLetters)!;
     if (!byState.has(state)) {
-      const minLogProbability = urduLetters === '' ? MIN_SILENT_LOG_PROBABILITY : -Infinity;
+      const maxCost = urduLetters === '' ? MAX_SILENT_COST : Infinity;
       const transitions = romanLetters.flatMap((letter) =>
-        this.pairModel.findTransitions(state, letter, minLogProbability),
+        this.pairModel.findTransitions(state, letter, maxCost),
       );
       byState.set(
         state,
-        transitions.filter((transition) => transition.urduLetters === urduLetters),
+        transitions.filter(({ pairId }) => this.pairModel.urduLettersByPairId[pairId] === urduLetters),
       );
     }
     return byState.get(state)!;

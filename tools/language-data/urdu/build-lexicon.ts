@@ -1,6 +1,6 @@
 import type { LanguageModel } from '@/keyboard/engine/language-model';
 import { packIntegers } from '@/keyboard/engine/packed-integers';
-import { packProbabilities } from '@/keyboard/engine/packed-probabilities';
+import { findLikeliestIndexes, packProbabilities } from '@/keyboard/engine/packed-probabilities';
 import { joinRows } from '@/keyboard/engine/sorted-string-table';
 import type { LexiconData } from '@/keyboard/engine/urdu/lexicon';
 import { addCount, selectTopKeys, sumValues, type Counts } from '../counts';
@@ -15,6 +15,8 @@ const EVIDENCE = {
 const MAX_READING_COUNT = 5;
 /** A reading with a lower share of its token's count is noise. */
 const MIN_READING_SHARE = 0.004;
+/** Only this many of the most frequent tokens serve as corrections, completions or halves of a split. */
+const COMMON_TOKEN_COUNT = 10_000;
 
 export type LexiconSources = SpellingSources & { pronounced: Spelling[] };
 
@@ -39,9 +41,12 @@ export function buildLexicon(sources: LexiconSources, languageModel: LanguageMod
     .filter((text) => text.includes(' '))
     .sort();
   const idByCompound = new Map(compounds.map((text, index) => [text, languageModel.words.rowCount + index]));
+  const tokenProbabilities = packProbabilities(tokenCounts.map((count) => count / totalCount));
+  const commonTokenIds = findLikeliestIndexes(tokenProbabilities, 0, tokens.length, COMMON_TOKEN_COUNT);
   return {
     tokens: joinRows(tokens),
-    tokenProbabilities: packProbabilities(tokenCounts.map((count) => count / totalCount)),
+    tokenProbabilities,
+    commonTokens: commonTokenIds.map((tokenId) => tokens[tokenId]).join(' '),
     offsets: packIntegers(offsets),
     textIds: packIntegers(
       readings.map(({ text }) => idByCompound.get(text) ?? languageModel.findWordId(text)),

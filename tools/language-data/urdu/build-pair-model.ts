@@ -1,6 +1,6 @@
 import { packIntegers } from '@/keyboard/engine/packed-integers';
-import { packProbabilities } from '@/keyboard/engine/packed-probabilities';
-import { WORD_END, type PairModelData } from '@/keyboard/engine/urdu/pair-model';
+import { LOG_STEP, packProbabilities } from '@/keyboard/engine/packed-probabilities';
+import { PairModel, WORD_END, type PairModelData } from '@/keyboard/engine/urdu/pair-model';
 import { selectTopKeys, sumValues, type Counts } from '../counts';
 import type { Alignment } from './align-spellings';
 import { BOUNDARY, KneserNeyModel } from './kneser-ney';
@@ -25,17 +25,24 @@ export function buildPairModel(alignments: readonly Alignment[]): PairModelData 
 
   const offsets = [0];
   for (const ngrams of groups) offsets.push(offsets.at(-1)! + ngrams.length);
-  return {
+  const data: PairModelData = {
     pairs,
     startState: findState(BOUNDARY),
     backoffStates: packIntegers(contexts.map((context) => findState(context.slice(1)))),
     backoffWeights: packProbabilities(groups.map((ngrams) => getBackoffWeight(ngrams, model))),
+    endProbabilities: '',
     offsets: packIntegers(offsets),
     romanLetters: arcs.map(({ pairId }) => pairs[pairId][0]).join(''),
     pairIds: packIntegers(arcs.map(({ pairId }) => pairId)),
     probabilities: packProbabilities(arcs.map(({ probability }) => probability)),
     nextStates: packIntegers(arcs.map(({ ngram }) => findState(ngram))),
   };
+  const pairModel = new PairModel(data);
+  const endProbabilities = contexts.map((_, state) => {
+    const [transition] = pairModel.findTransitions(state, WORD_END, Infinity);
+    return Math.exp(-LOG_STEP * transition.cost);
+  });
+  return { ...data, endProbabilities: packProbabilities(endProbabilities) };
 }
 
 /** Keeps the n-grams that add the most likelihood to their lower order, and those that lead to them. */

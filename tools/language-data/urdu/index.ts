@@ -2,7 +2,7 @@ import { LanguageModel, type LanguageModelData } from '@/keyboard/engine/languag
 import { removeDiacritics } from '@/keyboard/engine/orthography';
 import { joinRows } from '@/keyboard/engine/sorted-string-table';
 import type { UrduData } from '@/keyboard/engine/urdu/data';
-import { buildLanguageModel } from '../build-language-model';
+import { buildLanguageModel, encodeWordList } from '../build-language-model';
 import { addCount, type Counts } from '../counts';
 import { readTable } from '../source-files';
 import { buildLetterCosts } from './build-letter-costs';
@@ -42,11 +42,11 @@ export function buildUrduData(sourceDirectory: string): UrduData {
   const pronounced = findPronouncedLoanwords(sourceDirectory, languageModel.words);
 
   return {
-    languageModel: languageModelData,
+    languageModel: encodeWordList(languageModelData),
     letterCosts: buildLetterCosts(pairModel, languageModel.words),
     pairModel,
     lexicon: buildLexicon({ ...spellings, runningText, pronounced }, languageModel),
-    phrases: joinRows(spellings.phrases.map(({ roman, urdu }) => `${roman}\t${urdu}`).sort()),
+    phrases: Object.fromEntries(spellings.phrases.map(({ roman, urdu }) => [roman, urdu])),
     izafatWords: joinRows(readTable('izafat-words.txt').flat().sort()),
   };
 }

@@ -13,8 +13,8 @@ export type UrduData = {
   letterCosts: PackedIntegers;
   pairModel: PairModelData;
   lexicon: LexiconData;
-  /** A sorted string table whose rows are Roman tokens joined with spaces, a tab, and the Urdu text. */
-  phrases: string;
+  /** Urdu text by Roman tokens joined with spaces. */
+  phrases: Record<string, string>;
   /** A sorted string table of the frequent words that often start an izafat. */
   izafatWords: string;
 };

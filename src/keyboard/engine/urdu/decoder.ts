@@ -1,10 +1,13 @@
 import { UNKNOWN_WORD_ID } from '../language-model';
 import { memoizeRecent } from '../memoize';
+import { LOG_STEP } from '../packed-probabilities';
 import { ROW_END_CHAR_CODE, type SortedStringTable } from '../sorted-string-table';
 import type { PairModel, Transition } from './pair-model';
 import { BEAM } from './weights';
 
-const BEAM_CACHE_SIZE = 384;
+const BEAM_CACHE_SIZE = 256;
+const MAX_COST_GAP = Math.round(BEAM.maxGap / LOG_STEP);
+const UNKNOWN_PREFIX_COST = Math.round(BEAM.unknownPrefixPenalty / LOG_STEP);
 
 /** An Urdu spelling of a whole token. `logProbability` is log P(roman, urdu) under the pair model. */
 export type DecodedWord = { text: string; wordId: number; logProbability: number };
@@ -12,9 +15,10 @@ export type DecodedWord = { text: string; wordId: number; logProbability: number
 type Hypothesis = {
   text: string;
   state: number;
-  logProbability: number;
-  /** What the beam is ordered by: `logProbability`, less a penalty if no word starts with `text`. */
-  priority: number;
+  /** The sum of the transitions' costs. */
+  cost: number;
+  /** What the beam is ordered by: `cost`, plus a penalty if no word starts with `text`. */
+  beamCost: number;
   /** The ids of the words that start with `text`. */
   startWordId: number;
   endWordId: number;
@@ -24,6 +28,8 @@ type Hypothesis = {
 export class Decoder {
   private readonly pairModel: PairModel;
   private readonly words: SortedStringTable;
+  /** Each pair's Urdu letters, as `words` stores them. */
+  private readonly encodedLettersByPairId: readonly string[];
   /** Returns the beam after a prefix. It is cached, so that a key costs one step. */
   private readonly getBeam = memoizeRecent(BEAM_CACHE_SIZE, (prefix): Hypothesis[] =>
     prefix === ''
@@ -34,6 +40,7 @@ export class Decoder {
   constructor(pairModel: PairModel, words: SortedStringTable) {
     this.pairModel = pairModel;
     this.words = words;
+    this.encodedLettersByPairId = pairModel.urduLettersByPairId.map((letters) => words.encodeText(letters));
   }
 
   /** `token` holds only the letters a–z. */
@@ -43,51 +50,56 @@ export class Decoder {
 
   private createStartBeam(): Hypothesis[] {
     const state = this.pairModel.startState;
-    return [
-      { text: '', state, logProbability: 0, priority: 0, startWordId: 0, endWordId: this.words.rowCount },
-    ];
+    return [{ text: '', state, cost: 0, beamCost: 0, startWordId: 0, endWordId: this.words.rowCount }];
   }
 
   private extendBeam(beam: readonly Hypothesis[], letter: string): Hypothesis[] {
+    const width = getBeamWidth(beam);
     const extensions: Hypothesis[] = [];
-    let minPriority = -Infinity;
+    let maxBeamCost = Infinity;
     for (const hypothesis of beam) {
-      const minLogProbability = minPriority - hypothesis.priority;
-      for (const transition of this.pairModel.findTransitions(hypothesis.state, letter, minLogProbability)) {
-        if (hypothesis.priority + transition.logProbability < minPriority) continue;
-        const extension = this.extendHypothesis(hypothesis, transition);
-        if (extension.priority < minPriority) continue;
-        insertByPriority(extensions, extension);
-        const lastPriority = extensions[BEAM.width - 1]?.priority ?? -Infinity;
-        minPriority = Math.max(lastPriority, extensions[0].priority - BEAM.maxGap);
+      const { state, beamCost } = hypothesis;
+      if (beamCost > maxBeamCost) break;
+      for (const transition of this.pairModel.findTransitions(state, letter, maxBeamCost - beamCost)) {
+        if (beamCost + transition.cost > maxBeamCost) continue;
+        const extension = this.extendHypothesis(hypothesis, transition, maxBeamCost);
+        if (!extension) continue;
+        insertByBeamCost(extensions, extension, width);
+        const maxEntryCost = extensions.length === width ? extensions[width - 1].beamCost - 1 : maxBeamCost;
+        maxBeamCost = Math.min(maxEntryCost, extensions[0].beamCost + MAX_COST_GAP);
       }
     }
-    const survivors = extensions.filter(({ priority }) => priority >= minPriority);
-    const startsWord = survivors.some(({ startWordId, endWordId }) => startWordId < endWordId);
-    return survivors.slice(0, startsWord ? BEAM.width : BEAM.unknownPrefixWidth);
+    const survivors = extensions.filter(({ beamCost }) => beamCost <= extensions[0].beamCost + MAX_COST_GAP);
+    return survivors.slice(0, getBeamWidth(survivors));
   }
 
-  private extendHypothesis(hypothesis: Hypothesis, transition: Transition): Hypothesis {
-    const { urduLetters, nextState: state } = transition;
+  /** Returns null if the result would exceed `maxBeamCost`. */
+  private extendHypothesis(
+    hypothesis: Hypothesis,
+    transition: Transition,
+    maxBeamCost: number,
+  ): Hypothesis | null {
+    const encodedLetters = this.encodedLettersByPairId[transition.pairId];
     let { startWordId, endWordId } = hypothesis;
-    for (let index = 0; index < urduLetters.length && startWordId < endWordId; index++) {
+    for (let index = 0; index < encodedLetters.length && startWordId < endWordId; index++) {
       const column = hypothesis.text.length + index;
-      const charCode = urduLetters.charCodeAt(index);
+      const charCode = encodedLetters.charCodeAt(index);
       startWordId = this.words.findLowerBound(startWordId, endWordId, column, charCode);
       endWordId = this.words.findLowerBound(startWordId, endWordId, column, charCode + 1);
     }
-    const logProbability = hypothesis.logProbability + transition.logProbability;
-    const priority = startWordId < endWordId ? logProbability : logProbability - BEAM.unknownPrefixPenalty;
-    return { text: hypothesis.text + urduLetters, state, logProbability, priority, startWordId, endWordId };
+    const cost = hypothesis.cost + transition.cost;
+    const beamCost = startWordId < endWordId ? cost : cost + UNKNOWN_PREFIX_COST;
+    if (beamCost > maxBeamCost) return null;
+    const text = hypothesis.text + this.pairModel.urduLettersByPairId[transition.pairId];
+    return { text, state: this.pairModel.getNextState(transition), cost, beamCost, startWordId, endWordId };
   }
 
   /** Ends each hypothesis, and sums the alignments that spell the same text. */
   private finishBeam(beam: readonly Hypothesis[]): DecodedWord[] {
     const wordByText = new Map<string, DecodedWord>();
-    for (const hypothesis of beam) {
-      const { text, state, startWordId, endWordId } = hypothesis;
+    for (const { text, state, cost, startWordId, endWordId } of beam) {
       if (text === '') continue;
-      const logProbability = hypothesis.logProbability + this.pairModel.getEndLogProbability(state);
+      const logProbability = -LOG_STEP * (cost + this.pairModel.getEndCost(state));
       const word = wordByText.get(text);
       if (word) {
         word.logProbability += Math.log1p(Math.exp(logProbability - word.logProbability));
@@ -101,10 +113,15 @@ export class Decoder {
   }
 }
 
-/** Keeps `hypotheses` sorted, highest priority first. */
-function insertByPriority(hypotheses: Hypothesis[], hypothesis: Hypothesis): void {
-  let index = hypotheses.length;
-  for (; index > 0 && hypotheses[index - 1].priority < hypothesis.priority; index--) {
+function getBeamWidth(beam: readonly Hypothesis[]): number {
+  const startsWord = beam.some(({ startWordId, endWordId }) => startWordId < endWordId);
+  return startsWord ? BEAM.width : BEAM.unknownPrefixWidth;
+}
+
+/** Keeps `hypotheses` sorted, lowest `beamCost` first. At `maxLength`, the last one is dropped. */
+function insertByBeamCost(hypotheses: Hypothesis[], hypothesis: Hypothesis, maxLength: number): void {
+  let index = Math.min(hypotheses.length, maxLength - 1);
+  for (; index > 0 && hypotheses[index - 1].beamCost > hypothesis.beamCost; index--) {
     hypotheses[index] = hypotheses[index - 1];
   }
   hypotheses[index] = hypothesis;

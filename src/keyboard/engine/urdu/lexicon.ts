@@ -1,14 +1,19 @@
 import type { LanguageModel } from '../language-model';
+import { memoizeRecent } from '../memoize';
 import { readInteger, type PackedIntegers } from '../packed-integers';
 import { findLikeliestIndexes, readLogProbability, type PackedProbabilities } from '../packed-probabilities';
 import { SortedStringTable } from '../sorted-string-table';
-import { GUESS } from './weights';
+
+/** Consecutive keys of a word share most of their completions, corrections and split heads. */
+const READING_CACHE_SIZE = 256;
 
 /** The Roman tokens whose readings are known from labels or counts. */
 export type LexiconData = {
   /** A sorted string table. A token's id is its row index. */
   tokens: string;
   tokenProbabilities: PackedProbabilities;
+  /** The most frequent tokens, joined with spaces. */
+  commonTokens: string;
   /** For each token, the index of its first reading, and then the reading count. */
   offsets: PackedIntegers;
   /** For each reading, a word id, or the word count plus a row index of `compounds`. */
@@ -35,17 +40,11 @@ export class Lexicon {
     this.data = data;
     this.compounds = new SortedStringTable(data.compounds);
     this.languageModel = languageModel;
-    const commonTokenIds = findLikeliestIndexes(
-      data.tokenProbabilities,
-      0,
-      this.tokens.rowCount,
-      GUESS.commonTokenCount,
-    );
-    this.commonTokens = new Set(commonTokenIds.map((tokenId) => this.tokens.getRow(tokenId)));
+    this.commonTokens = new Set(data.commonTokens.split(' '));
   }
 
   /** Returns the readings of `token`, likeliest first; none if it is unknown. */
-  findReadings(token: string): Reading[] {
+  readonly findReadings = memoizeRecent(READING_CACHE_SIZE, (token): readonly Reading[] => {
     const tokenId = this.tokens.findRow(token);
     if (tokenId < 0) return [];
     const readings: Reading[] = [];
@@ -54,7 +53,7 @@ export class Lexicon {
       readings.push(this.getReading(tokenId, index));
     }
     return readings;
-  }
+  });
 
   isCommonToken(token: string): boolean {
     return this.commonTokens.has(token);

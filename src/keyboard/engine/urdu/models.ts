@@ -12,7 +12,7 @@ export type UrduModels = {
   letterCosts: PackedIntegers;
   decoder: Decoder;
   lexicon: Lexicon;
-  phrases: SortedStringTable;
+  phrases: ReadonlyMap<string, string>;
   izafatWords: SortedStringTable;
 };
 
@@ -23,7 +23,7 @@ export function loadModels(data: UrduData): UrduModels {
     letterCosts: data.letterCosts,
     decoder: new Decoder(new PairModel(data.pairModel), languageModel.words),
     lexicon: new Lexicon(data.lexicon, languageModel),
-    phrases: new SortedStringTable(data.phrases),
+    phrases: new Map(Object.entries(data.phrases)),
     izafatWords: new SortedStringTable(data.izafatWords),
   };
 }

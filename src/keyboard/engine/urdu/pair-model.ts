@@ -1,5 +1,5 @@
-import { readInteger, type PackedIntegers } from '../packed-integers';
-import { readLogProbability, type PackedProbabilities } from '../packed-probabilities';
+import { readDigit, readInteger, type PackedIntegers } from '../packed-integers';
+import type { PackedProbabilities } from '../packed-probabilities';
 
 /** Takes the place of a Roman letter in the pair that ends a word. */
 export const WORD_END = '$';
@@ -13,6 +13,8 @@ export type PairModelData = {
   /** For each state, the state for its context without the oldest pair, and the weight of going there. */
   backoffStates: PackedIntegers;
   backoffWeights: PackedProbabilities;
+  /** For each state, the probability of `WORD_END`, backoff included. */
+  endProbabilities: PackedProbabilities;
   /** For each state, the index of its first arc, and then the arc count. */
   offsets: PackedIntegers;
   /** A state's arcs are ordered by Roman letter, then likeliest first. */
@@ -22,12 +24,13 @@ export type PairModelData = {
   nextStates: PackedIntegers;
 };
 
-export type Transition = { urduLetters: string; logProbability: number; nextState: number };
+/** `cost` is an integer: −log P(pair | state) in units of `LOG_STEP`. */
+export type Transition = { arc: number; pairId: number; cost: number };
 
 export class PairModel {
   readonly startState: number;
+  readonly urduLettersByPairId: readonly string[];
   private readonly data: PairModelData;
-  private readonly urduLettersByPairId: string[];
 
   constructor(data: PairModelData) {
     this.data = data;
@@ -35,33 +38,34 @@ export class PairModel {
     this.urduLettersByPairId = data.pairs.map((pair) => pair.slice(1));
   }
 
-  /** Returns what `letter` can stand for in `state`, down to `minLogProbability`. */
-  findTransitions(state: number, letter: string, minLogProbability: number): Transition[] {
-    const { offsets, romanLetters, pairIds, probabilities, nextStates, backoffStates, backoffWeights } =
-      this.data;
+  /** Returns what `letter` can stand for in `state`, at a cost of up to `maxCost`. */
+  findTransitions(state: number, letter: string, maxCost: number): Transition[] {
+    const { offsets, romanLetters, pairIds, probabilities, backoffStates, backoffWeights } = this.data;
     const transitions: Transition[] = [];
     const foundPairIds: number[] = [];
-    let backoffLogWeight = 0;
-    while (backoffLogWeight >= minLogProbability) {
+    let backoffCost = 0;
+    while (true) {
       const endArc = readInteger(offsets, state + 1);
       const startArc = romanLetters.indexOf(letter, readInteger(offsets, state));
       for (let arc = startArc; arc < endArc && romanLetters[arc] === letter; arc++) {
-        const logProbability = backoffLogWeight + readLogProbability(probabilities, arc);
-        if (logProbability < minLogProbability) break;
+        const cost = backoffCost + readDigit(probabilities, arc);
+        if (cost > maxCost) break;
         const pairId = readInteger(pairIds, arc);
         if (foundPairIds.includes(pairId)) continue;
         foundPairIds.push(pairId);
-        const urduLetters = this.urduLettersByPairId[pairId];
-        transitions.push({ urduLetters, logProbability, nextState: readInteger(nextStates, arc) });
+        transitions.push({ arc, pairId, cost });
       }
-      if (state === EMPTY_CONTEXT_STATE) break;
-      backoffLogWeight += readLogProbability(backoffWeights, state);
+      backoffCost += readDigit(backoffWeights, state);
+      if (state === EMPTY_CONTEXT_STATE || backoffCost > maxCost) return transitions;
       state = readInteger(backoffStates, state);
     }
-    return transitions;
   }
 
-  getEndLogProbability(state: number): number {
-    return this.findTransitions(state, WORD_END, -Infinity)[0].logProbability;
+  getNextState({ arc }: Transition): number {
+    return readInteger(this.data.nextStates, arc);
+  }
+
+  getEndCost(state: number): number {
+    return readDigit(this.data.endProbabilities, state);
   }
 }

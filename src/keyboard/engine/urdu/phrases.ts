@@ -38,11 +38,9 @@ export class PhraseMatcher {
   }
 
   private findListedPhrase(tokens: readonly string[]): PhraseMatch | null {
-    const { phrases } = this.models;
     for (let tokenCount = tokens.length; tokenCount >= 2; tokenCount--) {
-      const key = `${tokens.slice(-tokenCount).join(' ')}\t`;
-      const { start, end } = phrases.findPrefixRange(key);
-      if (start < end) return { tokenCount, text: phrases.getRow(start).slice(key.length) };
+      const text = this.models.phrases.get(tokens.slice(-tokenCount).join(' '));
+      if (text) return { tokenCount, text };
     }
     return null;
   }

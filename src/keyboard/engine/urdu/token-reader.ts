@@ -6,7 +6,7 @@ import { GUESS } from './weights';
 
 const MAX_MATCH_COUNT = 14;
 /** Phrase matching rereads the last tokens on every key, and most words start with the same few letters. */
-const CACHE_SIZE = 384;
+const CACHE_SIZE = 256;
 const STRETCHED_LETTER = /(.)\1{2,}/g;
 
 /** A reading of a token, without context. Here `probability` is P(urdu | roman). */

@@ -28,8 +28,6 @@ export const GUESS = {
   /** For reading a token as an abbreviation, and for each of its letters. */
   abbreviationPenalty: 8,
   abbreviationLetterPenalty: 3.2,
-  /** Only this many of the most frequent tokens serve as corrections, completions or halves of a split. */
-  commonTokenCount: 10_000,
   /** The guesses together weigh as much as the lexicon's readings of a token with this probability. */
   totalProbability: 6e-6,
 };
