@@ -22,13 +22,15 @@ export class SortedStringTable {
 
   /** Pass `alphabet` if the rows of `text` are encoded with one. */
   constructor(text: string, alphabet?: Alphabet) {
-    const rowOffsets = [0];
+    // Sized for the worst case and then trimmed, which is faster than growing an array.
+    const rowOffsets = new Uint32Array(text.length + 1);
+    let rowCount = 0;
     for (let end = text.indexOf(ROW_TERMINATOR); end >= 0; end = text.indexOf(ROW_TERMINATOR, end + 1)) {
-      rowOffsets.push(end + 1);
+      rowOffsets[++rowCount] = end + 1;
     }
     this.text = text;
-    this.rowOffsets = new Uint32Array(rowOffsets);
-    this.rowCount = rowOffsets.length - 1;
+    this.rowOffsets = rowOffsets.slice(0, rowCount + 1);
+    this.rowCount = rowCount;
     this.alphabet = alphabet;
   }
 

@@ -45,13 +45,13 @@ class StatisticalUrduEngine implements UrduEngine {
   transliterateWord({ typedWord, previousWords, limit }: WordQuery): Candidate[] {
     const token = typedWord.toLowerCase();
     const learnedCompletions = this.vocabulary.findCompletions(token, LEARNED_COMPLETION_COUNT);
-    const candidates = rankCandidates(this.models.languageModel, {
+    return rankCandidates(this.models.languageModel, {
       matches: this.tokenReader.readToken(token),
       previousWords,
       learnedWords: this.vocabulary.findWords(token),
       learnedCompletions: learnedCompletions.filter(({ urdu }) => !this.isOffensive(urdu)),
+      limit,
     });
-    return candidates.slice(0, limit);
   }
 
   completeWord({ typedWord, previousWords, limit }: WordQuery): Candidate[] {
@@ -80,8 +80,9 @@ class StatisticalUrduEngine implements UrduEngine {
     const matches = this.tokenReader
       .readWholeToken(token)
       .filter(({ probability }) => probability >= CONTEXT.minRevisionProbability);
-    const nextMatches = this.tokenReader.readWholeToken(nextToken).filter(({ kind }) => kind === 'known');
-    if (matches.length < 2 || nextMatches.length === 0) return null;
+    if (matches.length < 2) return null;
+    const nextMatches = this.tokenReader.readToken(nextToken).filter(({ kind }) => kind === 'known');
+    if (nextMatches.length === 0) return null;
 
     const revision = findRevision(this.models.languageModel, { previousWords, text, matches, nextMatches });
     if (!revision || this.isOffensive(revision)) return null;

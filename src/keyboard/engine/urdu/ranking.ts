@@ -11,22 +11,24 @@ export type RankingInput = {
   learnedWords: readonly LearnedWord[];
   /** The user's picks for longer tokens that start with this one. */
   learnedCompletions: readonly LearnedWord[];
+  limit: number;
 };
 
 type BaseScoreScale = { pointsPerLogUnit: number; minBaseScore: number };
 type Entry = { text: string; kind: Match['kind']; baseScore: number; useCount: number; isLearned: boolean };
 
-/** Orders a token's matches by context and by the user's picks. */
+/** Returns a token's best `limit` matches, ordered by context and by the user's picks. */
 export function rankCandidates(languageModel: LanguageModel, input: RankingInput): Candidate[] {
   const bundledEntries = createBundledEntries(languageModel, input);
   const learnedEntries = createLearnedEntries(bundledEntries, input);
-  const otherEntries = bundledEntries.filter(
-    (entry) => !learnedEntries.some(({ text }) => text === entry.text),
-  );
+  const learnedTexts = learnedEntries.map(({ text }) => text);
+  const otherEntries = bundledEntries.filter(({ text }) => !learnedTexts.includes(text));
   const entries = [...learnedEntries, ...otherEntries].sort(
     (first, second) => getScore(second) - getScore(first),
   );
-  return deferCompletions(entries).map(({ text, isLearned }) => ({ text, isLearned }));
+  return deferCompletions(entries)
+    .slice(0, input.limit)
+    .map(({ text, isLearned }) => ({ text, isLearned }));
 }
 
 function getScore({ baseScore, useCount }: Entry): number {
