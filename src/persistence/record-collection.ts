@@ -27,12 +27,12 @@ export function createRecordCollection<Value>(
   schema: ZodType<Value>,
   compareRecords?: (first: Value, second: Value) => number,
 ): RecordCollection<Value> {
-  const recordsById = readValidRecords(storage, schema);
+  const recordsByKey = readValidRecords(storage, schema);
   const { subscribe, emitChange } = createChangeEmitter();
   let snapshot: readonly Value[] | null = null;
 
   function createSnapshot(): Value[] {
-    const records = [...recordsById.values()];
+    const records = [...recordsByKey.values()];
     return compareRecords ? records.sort(compareRecords) : records;
   }
 
@@ -42,24 +42,25 @@ export function createRecordCollection<Value>(
   }
 
   return {
-    getRecord: (id) => recordsById.get(id),
+    getRecord: (id) => recordsByKey.get(RECORD_KEY_PREFIX + id),
     getRecords: () => (snapshot ??= createSnapshot()),
     saveRecord(id, value) {
       const record = schema.parse(value);
       const key = RECORD_KEY_PREFIX + id;
-      if (!recordsById.has(id)) backUpUnreadableValue(storage, key);
+      if (!recordsByKey.has(key)) backUpUnreadableValue(storage, key);
       storage.set(key, JSON.stringify(record));
-      recordsById.set(id, record);
+      recordsByKey.set(key, record);
       publishChange();
     },
     deleteRecord(id) {
-      if (!recordsById.delete(id)) return;
-      storage.remove(RECORD_KEY_PREFIX + id);
+      const key = RECORD_KEY_PREFIX + id;
+      if (!recordsByKey.delete(key)) return;
+      storage.remove(key);
       publishChange();
     },
     deleteAllRecords() {
       storage.clearAll();
-      recordsById.clear();
+      recordsByKey.clear();
       publishChange();
     },
     subscribe,
@@ -73,13 +74,13 @@ export function compareNewestFirst(firstTimestamp: string, secondTimestamp: stri
 }
 
 function readValidRecords<Value>(storage: KeyValueStorage, schema: ZodType<Value>): Map<string, Value> {
-  const recordsById = new Map<string, Value>();
+  const recordsByKey = new Map<string, Value>();
   for (const key of storage.getAllKeys()) {
     if (!key.startsWith(RECORD_KEY_PREFIX)) continue;
     const result = schema.safeParse(parseJson(storage.getString(key) ?? ''));
-    if (result.success) recordsById.set(key.slice(RECORD_KEY_PREFIX.length), result.data);
+    if (result.success) recordsByKey.set(key, result.data);
   }
-  return recordsById;
+  return recordsByKey;
 }
 
 /** Returns `undefined`, which no record schema accepts, for malformed JSON. */
