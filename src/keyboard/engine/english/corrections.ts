@@ -19,7 +19,7 @@ const LONG_WORD_LENGTH = 8;
 const RERANKED_WORD_COUNT = 8;
 const MISSING_SPACE_COST = 1;
 /** Most words start with the same few letters. */
-const MATCH_CACHE_SIZE = 512;
+const MATCH_CACHE_SIZE = 256;
 
 /** Finds the words that a typed word may be a typing error for. */
 export class Corrector {
