@@ -14,7 +14,7 @@ function readLocalStorage(page) {
   return page.evaluate(() => ({ ...localStorage }));
 }
 
-test('ranks a picked candidate first the next time', async ({ page }) => {
+test('check 3: ranks a picked candidate first the next time', async ({ page }) => {
   const field = await openPlaygroundField(page, 'Message');
   await tapKeys(page, 'kya');
   await expect(getKey(page, 'Keep kya')).toBeVisible();
@@ -28,7 +28,7 @@ test('ranks a picked candidate first the next time', async ({ page }) => {
   await expect(getCandidate(page, 1)).toHaveText(pickedText);
 });
 
-test('types Latin text with no suggestions while the keyboard is disabled', async ({ page }) => {
+test('check 5: types Latin text with no suggestions while the keyboard is disabled', async ({ page }) => {
   const field = await openPlaygroundField(page, 'Web search', { settings: { conversionEnabled: false } });
 
   await tapKeys(page, 'salam');
@@ -37,7 +37,7 @@ test('types Latin text with no suggestions while the keyboard is disabled', asyn
   await expect(getCandidates(page)).toHaveCount(0);
 });
 
-test('neither converts nor stores a password', async ({ page }) => {
+test('check 6: neither converts nor stores a password', async ({ page }) => {
   const field = await openPlaygroundField(page, 'Password');
   const storedData = await readLocalStorage(page);
 

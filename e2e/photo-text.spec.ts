@@ -49,7 +49,7 @@ function containsBounds(outer, inner) {
   );
 }
 
-test('saves a PNG with a resized layer on a gallery photo, and keeps a draft', async ({ page }) => {
+test('check 9: saves a PNG with a resized layer on a gallery photo, and keeps a draft', async ({ page }) => {
   await openApp(page);
   await getButton(page, 'Photo Text').click();
   await pickGalleryPhoto(page, 'Desert');

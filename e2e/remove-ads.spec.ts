@@ -44,7 +44,7 @@ test('shows a banner on Home, Quick Messages and News, but not in Settings', asy
   }
 });
 
-test('removes the ads after a paid Easy Paisa payment', async ({ page }) => {
+test('check 12: removes the ads after a paid Easy Paisa payment', async ({ page }) => {
   await openRemoveAds(page, 'paid');
 
   await submitAccountNumber(page, '+92 300 1234567');
@@ -57,7 +57,7 @@ test('removes the ads after a paid Easy Paisa payment', async ({ page }) => {
   ]);
 });
 
-test('fails the payment and keeps the ads when the provider never answers', async ({ page }) => {
+test('check 12: fails the payment and keeps the ads when the provider never answers', async ({ page }) => {
   await openRemoveAds(page, 'never_answers');
 
   await startEasypaisaPayment(page);

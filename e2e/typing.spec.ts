@@ -22,7 +22,7 @@ test('converts the first sentence that a new user taps in the wizard', async ({ 
   await expect(field).toHaveValue('آپ کیسے ہیں');
 });
 
-test('previews a word while it is typed and commits it on space', async ({ page }) => {
+test('check 1: previews a word while it is typed and commits it on space', async ({ page }) => {
   await openApp(page);
   const field = await focusField(page, 'Try the keyboard');
 
@@ -33,7 +33,7 @@ test('previews a word while it is typed and commits it on space', async ({ page 
   await expect(field).toHaveValue('سلام ');
 });
 
-test('suggests three next words after a commit', async ({ page }) => {
+test('check 2: suggests three next words after a commit', async ({ page }) => {
   await openPlaygroundField(page, 'Message');
 
   await tapKeys(page, 'salam ');
@@ -42,7 +42,7 @@ test('suggests three next words after a commit', async ({ page }) => {
   await expect(getCandidates(page)).toHaveCount(3);
 });
 
-test('shows candidates offline', async ({ page, context }) => {
+test('check 4: shows candidates offline', async ({ page, context }) => {
   await openApp(page);
   await context.setOffline(true);
   await focusField(page, 'Try the keyboard');

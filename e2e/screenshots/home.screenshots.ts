@@ -1,4 +1,5 @@
 import { expect, getButton, openApp, saveScreenshot, setDevSwitch, test } from '../support/app';
+import { focusField, tapKeys } from '../support/keyboard';
 
 test('captures Home in each keyboard status', async ({ page }) => {
   await openApp(page);
@@ -25,6 +26,16 @@ for (const platform of ['android', 'ios']) {
     await saveScreenshot(page, `setup-${platform}-select`);
   });
 }
+
+test('captures the practice step with the keyboard', async ({ page }) => {
+  await openApp(page, '/setup');
+
+  await focusField(page, 'Practice text');
+  await tapKeys(page, 'aap kaise');
+
+  await expect(page.getByLabel('Practice text')).toHaveValue('آپ کیسے');
+  await saveScreenshot(page, 'setup-practice');
+});
 
 test('captures an unknown route', async ({ page }) => {
   await openApp(page, '/unknown');

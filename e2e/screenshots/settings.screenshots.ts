@@ -16,6 +16,10 @@ test('captures Settings, its sheets and About', async ({ page }) => {
   await getButton(page, 'About').click();
   await expect(page.getByText('Privacy')).toBeVisible();
   await saveScreenshot(page, 'settings-about');
+
+  await getButton(page, 'Licence notices').click();
+  await expect(page.getByRole('heading', { name: 'Licence notices' })).toBeVisible();
+  await saveScreenshot(page, 'settings-notices');
 });
 
 test('captures the learned words states', async ({ page }) => {
