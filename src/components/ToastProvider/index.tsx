@@ -6,8 +6,8 @@ import { Toast } from '../Toast';
 
 const DURATION_MS = 3_000;
 const DURATION_WITH_ACTION_MS = 7_000;
-/** Clears the bottom bar and a screen's main button. */
-const BOTTOM_OFFSET = 80;
+/** Clears the bottom bar with its ad banner, and a screen's main button. */
+const BOTTOM_OFFSET = 128;
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', left: 20, right: 20, pointerEvents: 'box-none' },
