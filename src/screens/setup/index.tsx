@@ -27,7 +27,7 @@ export function SetupScreen(): ReactElement {
 
   /** The keyboard shrinks the scroll view; this keeps the practice box and Finish above it. */
   function handleLayout(): void {
-    if (isLastStep) scrollViewRef.current?.scrollToEnd();
+    if (isLastStep) scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
