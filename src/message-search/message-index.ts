@@ -30,7 +30,27 @@ export function buildMessageIndex(messages: readonly QuickMessage[]): MessageInd
       }
     }
   }
+  for (const [prefix, postings] of postingsByPrefix) {
+    if (prefix.length === 1) postingsByPrefix.set(prefix, mergePostings(prefix, postings, messages));
+  }
   return { messages, postingsByPrefix };
+}
+
+/**
+ * Replaces the words that start with `letter` by one wildcard posting, beside the letter as a whole word.
+ * A query's first key then visits each message once, however many of its words match.
+ */
+function mergePostings(
+  letter: string,
+  postings: readonly Posting[],
+  messages: readonly QuickMessage[],
+): Posting[] {
+  const matchFlags = new Uint8Array(messages.length);
+  for (const { messageIndexes } of postings) {
+    for (let offset = 0; offset < messageIndexes.length; offset++) matchFlags[messageIndexes[offset]] = 1;
+  }
+  const messageIndexes = [...messages.keys()].filter((messageIndex) => matchFlags[messageIndex] === 1);
+  return [...postings.filter(({ word }) => word === letter), { word: `${letter}*`, messageIndexes }];
 }
 
 function getCandidatePostings({ postingsByPrefix }: MessageIndex, prefix: string): readonly Posting[] {
