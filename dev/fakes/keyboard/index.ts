@@ -4,7 +4,7 @@ import { createClickPlayer } from '@/services/keyboard/click-sound';
 import { readBundledLanguageFile } from '@/services/keyboard/read-bundled-language-file';
 import type { KeyboardServices } from '@/services/keyboard/types';
 
-/** The real engines and the bundled click, without vibration. */
+/** The real engines and the bundled click, without vibration or control of the display timeout. */
 export function createFakeKeyboardServices(stores: StoreRegistry): KeyboardServices {
   const playClick = createClickPlayer();
   return {
@@ -13,5 +13,6 @@ export function createFakeKeyboardServices(stores: StoreRegistry): KeyboardServi
     playKeyFeedback({ hasSound }) {
       if (hasSound) void playClick();
     },
+    setKeepScreenOn: () => {},
   };
 }

@@ -1,5 +1,6 @@
 import { createEngineProvider } from '@/keyboard/controller/typing';
 import type { StoreRegistry } from '@/persistence/store-registry';
+import { setKeepScreenOn } from './keep-screen-on';
 import { createKeyFeedbackPlayer } from './key-feedback';
 import { readBundledLanguageFile } from './read-bundled-language-file';
 import type { KeyboardServices } from './types';
@@ -9,5 +10,6 @@ export function createDeviceKeyboardServices(stores: StoreRegistry): KeyboardSer
     engines: createEngineProvider(readBundledLanguageFile, stores),
     readLanguageFile: readBundledLanguageFile,
     playKeyFeedback: createKeyFeedbackPlayer(),
+    setKeepScreenOn,
   };
 }

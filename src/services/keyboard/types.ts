@@ -7,4 +7,6 @@ export type KeyboardServices = {
   engines: EngineProvider;
   readLanguageFile: ReadLanguageFile;
   playKeyFeedback: (feedback: KeyFeedback) => void;
+  /** Suspends or restores the display timeout. Works in the app and in the Android keyboard. */
+  setKeepScreenOn: (isEnabled: boolean) => void;
 };
