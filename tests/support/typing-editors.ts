@@ -24,6 +24,29 @@ export function createUnreadableEditor(editor: TextEditor): TextEditor {
   });
 }
 
+/**
+ * An unreadable editor with composing text. `endComposingText` is the host's side: it leaves that text
+ * in the field, as a host does when the keyboard hides or the focus moves.
+ */
+export function createComposingEditor(editor: TextEditor): TextEditor & { endComposingText: () => void } {
+  let composingText = '';
+  return {
+    ...createUnreadableEditor(editor),
+    readEditorState: async () => ({
+      textBeforeCursor: null,
+      hasSelection: false,
+      hasComposingText: composingText !== '',
+    }),
+    async setComposingText(text) {
+      await editor.replaceTextBeforeCursor(composingText, text);
+      composingText = text;
+    },
+    endComposingText() {
+      composingText = '';
+    },
+  };
+}
+
 function interceptCalls(
   editor: TextEditor,
   runCall: <Result>(call: () => Promise<Result>) => Promise<Result>,

@@ -25,8 +25,10 @@ export class EditorConnection {
   composition = EMPTY_COMPOSITION;
   hasSelection = false;
   textAfterCursor = '';
-  /** While false, nothing in the field can be replaced, so the active word is inserted only on commit. */
+  /** While false, no replacement can be verified, so the active word is inserted only on commit. */
   isReadable: boolean;
+  /** The active word of an unreadable field, if the editor can show it before it is inserted. */
+  composingText = '';
   /** True if the field dropped part of the last insertion, as it does at its maximum length. */
   isFull = false;
   /** The length of the last insertion, until a read confirms it. */
@@ -45,6 +47,10 @@ export class EditorConnection {
     if (!state) return;
     this.hasSelection = state.hasSelection;
     this.textAfterCursor = state.textAfterCursor?.slice(0, 1) ?? '';
+    if (this.composingText && state.hasComposingText === false) {
+      this.composingText = '';
+      this.composition = EMPTY_COMPOSITION;
+    }
     // A word that is not in the field yet has nothing to be compared with.
     if (!this.isReadable && this.composition.activeWord) return;
 
@@ -68,6 +74,8 @@ export class EditorConnection {
     const status = edit.expectedText || edit.replacementText ? await this.writeEdit(edit, next) : 'applied';
     if (status === 'applied') this.composition = this.getRetainedPart(next);
     if (status === 'inactive') this.composition = EMPTY_COMPOSITION;
+    if (!this.isReadable)
+      await this.setComposingText(this.composition.activeWord?.segment.insertedText ?? '');
     return { status, removedSegments: edit.removedSegments };
   }
 
@@ -99,6 +107,7 @@ export class EditorConnection {
   }
 
   private async writeEdit(edit: TextEdit, next: Composition): Promise<WriteStatus> {
+    if (this.composingText) await this.setComposingText('');
     this.isFull = false;
     this.unconfirmedLength = edit.replacementText.length;
     const status = await this.replaceText(edit);
@@ -116,6 +125,15 @@ export class EditorConnection {
       () => this.editor.replaceTextBeforeCursor(expectedText, replacementText),
       'failed',
     );
+  }
+
+  private async setComposingText(text: string): Promise<void> {
+    if (text === this.composingText) return;
+    await callEditor(async () => {
+      if (!this.editor.setComposingText) return;
+      await this.editor.setComposingText(text);
+      this.composingText = text;
+    }, undefined);
   }
 
   private getWrittenPart(composition: Composition): Composition {

@@ -97,7 +97,7 @@ class QueuedTypingController implements TypingController {
     this.session = null;
     for (const unsubscribe of this.subscriptions.splice(0)) unsubscribe();
     this.modeSelector.finishLatinWord();
-    await session?.finishWord();
+    await session?.finishInput();
   }
 
   private enqueueTask(task: () => Promise<void>): Promise<void> {

@@ -66,14 +66,15 @@ export class TypingSession {
     await this.connection.readEditor(getEditableWordKinds(this.context));
     // The host empties the field on Send, which commits the message's last word.
     if (before.activeWord && getTextBeforeCursor(this.connection.composition) === '') {
-      this.learner.learnCommittedWords(commitActiveWord(before), this.context.policy.allowsStoring);
+      this.learnWords(commitActiveWord(before));
     }
   }
 
-  /** Commits the active word as it stands and ensures that no later key rewrites it. */
-  async finishWord(): Promise<void> {
-    if (this.connection.composition.activeWord) await this.applyTransition(commitActiveWord);
-    this.connection.detachSegments();
+  async finishInput(): Promise<void> {
+    const { composingText, composition } = this.connection;
+    // The host keeps its composing text, so inserting the word would double it.
+    if (composingText) this.learnWords(commitActiveWord(composition));
+    else await this.finishWord();
   }
 
   async executeCommand(command: TypingCommand): Promise<void> {
@@ -117,6 +118,12 @@ export class TypingSession {
         // These change no text. Their effect arrives through `updateContext`.
         return;
     }
+  }
+
+  /** Commits the active word as it stands and ensures that no later key rewrites it. */
+  private async finishWord(): Promise<void> {
+    if (this.connection.composition.activeWord) await this.applyTransition(commitActiveWord);
+    this.connection.detachSegments();
   }
 
   private async deleteBackward(): Promise<void> {
@@ -170,9 +177,13 @@ export class TypingSession {
     const { status, removedSegments } = await this.connection.writeComposition(next);
     if (status === 'applied') {
       this.learner.unlearnBigrams(removedSegments);
-      this.learner.learnCommittedWords(next, this.context.policy.allowsStoring);
+      this.learnWords(next);
     }
     return status;
+  }
+
+  private learnWords(composition: Composition): void {
+    this.learner.learnCommittedWords(composition, this.context.policy.allowsStoring);
   }
 
   private getVisibleSuggestions(): Suggestions {
