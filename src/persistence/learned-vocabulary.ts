@@ -1,5 +1,5 @@
 import type { LearnedVocabulary } from '@/keyboard/engine/types';
-import type { Unsubscribe } from '@/utils/change-emitter';
+import type { Unsubscribe } from '@/utils/event-emitter';
 import { BIGRAM_STORE } from './bigram-store';
 import type { StoreRegistry } from './store-registry';
 import { USER_WORD_STORE } from './user-word-store';

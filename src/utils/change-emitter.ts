@@ -1,6 +1,5 @@
 import { createEventEmitter, type Unsubscribe } from './event-emitter';
 
-export type { Unsubscribe };
 export type Subscribe = (listener: () => void) => Unsubscribe;
 
 export type ChangeEmitter = { subscribe: Subscribe; emitChange: () => void };

@@ -1,6 +1,6 @@
 import { normalizeUrdu } from '@/keyboard/engine/orthography';
 import type { RecognitionError, RecognitionResult, SpeechRecognizer } from '@/services/voice/types';
-import type { Unsubscribe } from '@/utils/change-emitter';
+import type { Unsubscribe } from '@/utils/event-emitter';
 import { appendText } from './append-text';
 
 export const SPEECH_LANGUAGE = 'ur-PK';

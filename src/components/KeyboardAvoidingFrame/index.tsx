@@ -1,7 +1,7 @@
 import { useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView } from 'react-native';
 import { KeyboardVisibilityContext } from '@/contexts/keyboard-visibility-context';
-import type { Unsubscribe } from '@/utils/change-emitter';
+import type { Unsubscribe } from '@/utils/event-emitter';
 
 function subscribeToKeyboard(listener: () => void): Unsubscribe {
   const subscriptions = [

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/utils/change-emitter';
+import type { Unsubscribe } from '@/utils/event-emitter';
 import type { AndroidKeyboardModule, InputSession } from '../../../modules/system-keyboard/types';
 import type { KeyboardController } from '../controller/types';
 import { AndroidEditor } from './android-editor';

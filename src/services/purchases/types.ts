@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/Icon';
 import type { ColorName } from '@/styles/colors';
-import type { Unsubscribe } from '@/utils/change-emitter';
+import type { Unsubscribe } from '@/utils/event-emitter';
 import type { StorePurchaseResult, StoreTransaction } from '../../../modules/store-billing/types';
 
 export type { StoreTransaction };

@@ -1,7 +1,8 @@
 import { createLearnedVocabulary } from '@/persistence/learned-vocabulary';
 import { SETTINGS_STORE } from '@/persistence/settings-store';
 import type { StoreRegistry } from '@/persistence/store-registry';
-import { createChangeEmitter, type Subscribe, type Unsubscribe } from '@/utils/change-emitter';
+import { createChangeEmitter, type Subscribe } from '@/utils/change-emitter';
+import type { Unsubscribe } from '@/utils/event-emitter';
 import type { Candidate, LearnedVocabulary } from '../../engine/types';
 import { DEFAULT_INPUT_FIELD, type InputField } from '../input-field';
 import { memoizeLastCall } from '../memoize-last-call';
