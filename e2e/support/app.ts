@@ -22,7 +22,7 @@ export const test = baseTest.extend({
 export { expect };
 
 /** Writes MMKV's browser entries before the first page load only, so that a reload keeps later changes. */
-export async function seedStorage(page, storageId, valuesByKey) {
+async function seedStorage(page, storageId, valuesByKey) {
   await page.addInitScript(
     ([seedId, keyPrefix, entries]) => {
       if (sessionStorage.getItem(seedId)) return;

@@ -15,12 +15,13 @@ const OVERSIZED_RECORD_COUNTS = {
 };
 const IDENTIFYING_FIELDS = ['id', 'prevWord', 'emoji'];
 
-function copyRecord(key, record, copyIndex) {
-  const changedFields = IDENTIFYING_FIELDS.filter((field) => field in record).map((field) => [
-    field,
-    record[field] + copyIndex,
-  ]);
-  return [key + copyIndex, JSON.stringify({ ...record, ...Object.fromEntries(changedFields) })];
+/** Returns `count` copies of `record`, each with its index appended to the identifying fields. */
+export function copyRecord(record, count) {
+  const fields = IDENTIFYING_FIELDS.filter((field) => field in record);
+  return Array.from({ length: count }, (_, index) => ({
+    ...record,
+    ...Object.fromEntries(fields.map((field) => [field, record[field] + index])),
+  }));
 }
 
 /** Each function maps one fixture record to the storage entries that represent it. */
@@ -34,9 +35,12 @@ const ENTRY_BUILDERS = {
     [key, JSON.stringify(record)],
   ],
   oversized: (key, record, storageId) =>
-    Array.from({ length: OVERSIZED_RECORD_COUNTS[storageId] ?? 0 }, (_, index) =>
-      copyRecord(key, record, index),
-    ),
+    storageId in OVERSIZED_RECORD_COUNTS
+      ? copyRecord(record, OVERSIZED_RECORD_COUNTS[storageId]).map((copy, index) => [
+          key + index,
+          JSON.stringify(copy),
+        ])
+      : [],
 };
 
 /** Opens every store on one variant of the format version 1 fixture. */
