@@ -1,7 +1,7 @@
 import { copyFileSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
+import { withDangerousMod, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 import type { TextFileReference } from '../src/keyboard/ios/language-file-reader';
 
 const ENTRY_PATH = 'src/keyboard/ios/extension-entry.ts';
@@ -53,17 +53,8 @@ function splitLanguageFile(sourcePath: string, outputDirectory: string): void {
   writeFileSync(path.join(outputDirectory, base), JSON.stringify(data, extractLongString));
 }
 
-/** Must precede @bacons/apple-targets, which gives the extension this team id and App Group. */
-const withIosKeyboard: ConfigPlugin = (config) => {
-  config.ios = {
-    appleTeamId: process.env.APPLE_TEAM_ID,
-    ...config.ios,
-    entitlements: {
-      ...config.ios?.entitlements,
-      'com.apple.security.application-groups': [`group.${config.ios?.bundleIdentifier}`],
-    },
-  };
-  return withDangerousMod(config, [
+const withExtensionAssets: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
     'ios',
     async (modConfig) => {
       const { projectRoot } = modConfig.modRequest;
@@ -71,6 +62,29 @@ const withIosKeyboard: ConfigPlugin = (config) => {
       return modConfig;
     },
   ]);
+
+const withMissingTeamIdError: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'ios',
+    () => {
+      throw new Error('APPLE_TEAM_ID is not set. Set it in .env to the team that signs the iOS app.');
+    },
+  ]);
+
+const withIosKeyboard: ConfigPlugin = (config) => {
+  const appleTeamId = config.ios?.appleTeamId ?? process.env.APPLE_TEAM_ID;
+  // Without a team id, @bacons/apple-targets warns in every Expo command. Only an iOS prebuild needs either.
+  if (!appleTeamId) return withMissingTeamIdError(config);
+
+  config.ios = {
+    ...config.ios,
+    appleTeamId,
+    entitlements: {
+      ...config.ios?.entitlements,
+      'com.apple.security.application-groups': [`group.${config.ios?.bundleIdentifier}`],
+    },
+  };
+  return withPlugins(config, [withExtensionAssets, '@bacons/apple-targets']);
 };
 
 export default withIosKeyboard;
