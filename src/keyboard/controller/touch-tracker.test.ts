@@ -21,6 +21,31 @@ test('types overlapping touches in landing order when the second finger lifts fi
   expect(keyboard.getFieldText()).toBe('ap');
 });
 
+test('types from the symbol page when a finger lands before the page key lifts', async () => {
+  const keyboard = await createPlainKeyboard();
+  const firstKeyCenter = getFrameCenter(keyboard.findNode('q').frame);
+
+  const pageKeyCenter = await keyboard.sendTouch('start', 'Symbols', 1);
+  await keyboard.sendTouch('start', firstKeyCenter, 2);
+  await keyboard.sendTouch('end', pageKeyCenter, 1);
+  await keyboard.sendTouch('end', firstKeyCenter, 2);
+
+  expect(keyboard.getFieldText()).toBe('1');
+});
+
+test('types a letter when a finger lands before the space after a symbol lifts', async () => {
+  const keyboard = await createPlainKeyboard();
+  const firstKeyCenter = getFrameCenter(keyboard.findNode('q').frame);
+  await keyboard.tapControls('Symbols', '?');
+
+  const spaceCenter = await keyboard.sendTouch('start', 'Space', 1);
+  await keyboard.sendTouch('start', firstKeyCenter, 2);
+  await keyboard.sendTouch('end', spaceCenter, 1);
+  await keyboard.sendTouch('end', firstKeyCenter, 2);
+
+  expect(keyboard.getFieldText()).toBe('? q');
+});
+
 test('types a held letter before a backspace from the other thumb', async () => {
   const keyboard = await createPlainKeyboard({ text: 'x' });
 

@@ -67,10 +67,10 @@ export class TouchTracker {
   private startPointer(touch: KeyboardTouch): void {
     // A host reuses an id without ending it if the view was detached during a touch.
     this.removePointer(touch.id);
+    if (this.pointersById.size > 0 && this.delegate.findControl(touch)) this.consumePointers();
     const control = this.delegate.findControl(touch);
     if (!control) return;
 
-    this.pointersById.forEach((olderPointer) => olderPointer.cancelTimer?.());
     const pointer: Pointer = {
       control,
       popup: null,
@@ -83,7 +83,7 @@ export class TouchTracker {
     this.delegate.playFeedback();
 
     const actionType = control.action.type;
-    if (actionType === 'backspace' || actionType === 'shift') this.performPendingActions(pointer);
+    if (actionType === 'backspace' || actionType === 'shift') this.performPendingAction(pointer);
     if (actionType === 'backspace') this.scheduleRepeat(pointer, REPEAT_DELAY_MS);
     else this.scheduleLongPress(pointer);
     this.publishPresses();
@@ -97,21 +97,24 @@ export class TouchTracker {
   }
 
   private endPointer(pointer: Pointer, id: number): void {
-    this.performPendingActions(pointer);
+    this.performPendingAction(pointer);
     this.removePointer(id);
   }
 
-  /** Performs the pending actions of `lastPointer` and of every finger that landed before it. */
-  private performPendingActions(lastPointer: Pointer): void {
+  /** Call before a new finger's hit test, because a key that is still down can change the page. */
+  private consumePointers(): void {
     for (const pointer of this.pointersById.values()) {
-      const { gesture, control, popup, selectedOptionIndex } = pointer;
-      if (gesture === 'tap' || gesture === 'popup') {
-        pointer.gesture = 'consumed';
-        pointer.popup = null;
-        this.delegate.performAction((popup?.options[selectedOptionIndex] ?? control).action);
-      }
-      if (pointer === lastPointer) return;
+      pointer.cancelTimer?.();
+      this.performPendingAction(pointer);
     }
+  }
+
+  private performPendingAction(pointer: Pointer): void {
+    const { gesture, control, popup, selectedOptionIndex } = pointer;
+    if (gesture !== 'tap' && gesture !== 'popup') return;
+    pointer.gesture = 'consumed';
+    pointer.popup = null;
+    this.delegate.performAction((popup?.options[selectedOptionIndex] ?? control).action);
   }
 
   private removePointer(id: number): void {
