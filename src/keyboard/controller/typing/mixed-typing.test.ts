@@ -134,3 +134,7 @@ test('edits a reopened Latin word in Latin', async () => {
 test('does not restore an Urdu word for a digit typed in another mode', async () => {
   expect(await typeText('salam {globe}{globe}{backspace}5')).toBe('سلام5');
 });
+
+test.each(["@ali's", "90's", "google.com's"])('keeps the suffix of %s as typed', async (keys) => {
+  expect(await typeText(`${keys} `)).toBe(`${keys} `);
+});

@@ -20,6 +20,19 @@ test('keeps ASCII punctuation after a Latin word', async () => {
   expect(await typeText('kal meeting{preview-tap}?')).toBe('کل meeting?');
 });
 
+test.each([
+  ['roman', 'qeemat 500?', 'قیمت 500؟'],
+  ['roman', 'kal 5. phir', 'کل 5۔ پھر'],
+  ['roman', 'umar 25, naam', 'عمر 25، نام'],
+  ['urdu', 'کل ۵. ', 'کل ۵۔ '],
+])('converts a mark after a number in an Urdu sentence: %s mode, %s', async (mode, keys, expectedText) => {
+  expect(await typeText(keys, { mode })).toBe(expectedText);
+});
+
+test.each(['کل 1,200.50 ', 'کل ۱۲.۵ ', 'کل 5... ', '1. '])('keeps the ASCII marks of %s', async (keys) => {
+  expect(await typeText(keys, { mode: 'urdu' })).toBe(keys);
+});
+
 test('attaches an honorific sign to a tapped candidate', async () => {
   expect(await typeText('ali{candidate1}\u0613')).toBe('علی\u0613');
 });

@@ -2,7 +2,12 @@ import { COMPOSER_BY_WORD_KIND } from './composers';
 import type { Suggestions } from './composers/types';
 import { suggestVerbatimForms } from './composers/verbatim-suggestions';
 import { getTextBeforeCursor, insertHiddenSpace, type Composition } from './composition';
-import { endsWithWordCharacter, getPreviousWords, needsCapital } from './text-context';
+import {
+  endsWithClauseSeparator,
+  endsWithWordCharacter,
+  getPreviousWords,
+  needsCapital,
+} from './text-context';
 import { getLanguage, type TypingContext } from './typing-context';
 
 export const NO_SUGGESTIONS: Suggestions = { candidates: [] };
@@ -32,7 +37,9 @@ function predictNextWords(composition: Composition, context: TypingContext, limi
   // The cursor may be inside a word that the keyboard did not type.
   if (endsWithWordCharacter(text)) return NO_SUGGESTIONS;
   const engine = context.engines.loadLanguage(getLanguage(context));
-  const candidates = engine.predictNextWords({ previousWords: getPreviousWords(text), limit });
+  // The words that usually follow آپ, such as نے and کے, cannot start a clause.
+  const previousWords = endsWithClauseSeparator(text) ? [] : getPreviousWords(text);
+  const candidates = engine.predictNextWords({ previousWords, limit });
   if (!shouldCapitalize(composition, context)) return { candidates };
   return {
     candidates: candidates.map((candidate) => ({

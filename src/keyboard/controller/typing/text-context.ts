@@ -9,7 +9,9 @@ const PREVIOUS_WORDS_CACHE_SIZE = 4;
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’]\p{L}+)*/gu;
 const TRAILING_WORD_CHARACTER = /[\p{L}\p{M}\p{N}]$/u;
+const LETTER = /\p{L}/u;
 const SENTENCE_TERMINATOR = /[.!?۔؟\n]/;
+const TRAILING_CLAUSE_SEPARATOR = /[,;:،؛] *$/;
 const SENTENCE_START = /(?:^|\n|[.!?۔؟]["'”’)]*\s)\s*["'“‘(]*$/;
 const WORD_START = /(?:^|\s)["'“‘(]*$/;
 /** Such as "e.g. " and "p.m. ". */
@@ -38,10 +40,14 @@ export function getPreviousWords(text: string): readonly string[] {
   return findLastWords(text.slice(-CONTEXT_LENGTH));
 }
 
-/** True if the last word on the last line of `text` is Urdu. Emoji and symbols after it are skipped. */
+export function endsWithClauseSeparator(text: string): boolean {
+  return TRAILING_CLAUSE_SEPARATOR.test(text.slice(-CONTEXT_LENGTH));
+}
+
+/** True if the last word on the last line of `text` is Urdu. Numbers, emoji and symbols are skipped. */
 export function isAfterUrduWord(text: string): boolean {
   const line = text.slice(-CONTEXT_LENGTH).split('\n').at(-1) ?? '';
-  return containsUrduLetter(splitWords(line).at(-1) ?? '');
+  return containsUrduLetter(splitWords(line).findLast((word) => LETTER.test(word)) ?? '');
 }
 
 /** True if the last `delimiter` on the last line of `text` is at the start of a word. */

@@ -24,6 +24,9 @@ const CORRECTING_MARK = /^[.,?!;:)"]$/;
 const ATTACHING_SYMBOL = /^[.,?!;:…)\]}”’۔،؟؛\p{M}]$/u;
 /** Quotation marks and chat markup (`*bold*`), where one character both opens and closes. */
 const SYMMETRIC_DELIMITER = /^["'*_~`]$/;
+/** A full stop or comma here may be inside a number (`3.5`), so it converts only when a space follows. */
+const OPEN_NUMBER = /\p{N}[.,]+$/u;
+const NUMBER_WITH_MARK = /\p{N}[.,]$/u;
 const SPACE_AFTER_OPEN_SENTENCE = /^[^\s.,?!;:…۔،؟؛([{“‘-] $/;
 
 /** Types a key that is not part of a word. */
@@ -34,7 +37,9 @@ export function typeSymbol(composition: Composition, key: string, context: Comma
   const symbol: Segment = {
     kind: 'symbol',
     typedKeys: key,
-    insertedText: localizeMark(committed, key, context),
+    insertedText: OPEN_NUMBER.test(getTextBeforeCursor(committed) + key)
+      ? key
+      : localizeMark(committed, key, context),
   };
   const lastSegment = committed.segments.at(-1);
 
@@ -54,7 +59,8 @@ export function typeSpace(composition: Composition, context: CommandContext): Co
   if (composition.segments.at(-1)?.kind === 'automaticSpace') {
     return appendSegments(removeLastSegments(composition, 1), [space]);
   }
-  if (!isDoubleSpace(composition, context)) return appendSegments(composition, [space]);
+  if (!isDoubleSpace(composition, context))
+    return appendSegments(localizeMarkAfterNumber(composition, context), [space]);
   const fullStop: Segment = {
     kind: 'symbol',
     typedKeys: ' ',
@@ -89,4 +95,11 @@ function localizeMark(composition: Composition, key: string, context: TypingCont
   return urduMark && getLanguage(context) === 'urdu' && isAfterUrduWord(getTextBeforeCursor(composition))
     ? urduMark
     : key;
+}
+
+function localizeMarkAfterNumber(composition: Composition, context: TypingContext): Composition {
+  const mark = composition.segments.at(-1);
+  if (mark?.kind !== 'symbol' || !NUMBER_WITH_MARK.test(getTextBeforeCursor(composition))) return composition;
+  const insertedText = localizeMark(composition, mark.insertedText, context);
+  return appendSegments(removeLastSegments(composition, 1), [{ ...mark, insertedText }]);
 }

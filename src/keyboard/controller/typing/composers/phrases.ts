@@ -2,6 +2,7 @@ import type { UrduEngine } from '../../../engine/types';
 import { getTextBeforeActiveWord, isSpaceSegment, type Composition, type Segment } from '../composition';
 import { memoizeByIdentity } from '../memoize-by-identity';
 import { getPreviousWords } from '../text-context';
+import { hasPossessiveSuffix } from './possessives';
 
 /** A phrase has up to this many tokens before the active one. */
 const MAX_LEADING_TOKEN_COUNT = 5;
@@ -46,6 +47,7 @@ export function revisePreviousWord(base: Composition, typedKeys: string, engine:
   // An automatic space follows a tapped candidate, which the user has confirmed.
   if (separator?.kind !== 'space' || word.kind !== 'romanWord' || word.isUserChoice || word.parts)
     return null;
+  if (hasPossessiveSuffix(word.typedKeys) || hasPossessiveSuffix(typedKeys)) return null;
 
   const precedingText = getTextBeforeActiveWord(base).slice(
     0,

@@ -19,6 +19,7 @@ import {
   VISIBLE_CANDIDATE_COUNT,
 } from './candidates';
 import { findPhrase, getTypedWord, revisePreviousWord } from './phrases';
+import { appendPossessiveSuffix, hasPossessiveSuffix, POSSESSIVE_SUFFIX } from './possessives';
 import type { Composer } from './types';
 
 const ROMAN_LETTERS = /^[a-z]+$/i;
@@ -119,11 +120,27 @@ function convertToken({ base, typedKeys }: Token, context: TypingContext, limit:
 function findTokenCandidates({ base, typedKeys }: Token, context: TypingContext, limit: number): Candidate[] {
   const typedWord = getTypedWord(typedKeys);
   const previousWords = getPreviousWords(getTextBeforeActiveWord(base));
+  const readings = hasPossessiveSuffix(typedKeys)
+    ? findPossessiveCandidates({ base, typedKeys }, context, limit)
+    : context.engines.loadLanguage('urdu').transliterateWord({ typedWord, previousWords, limit });
   const candidates = [
     ...(typedWord === typedKeys ? [] : findLearnedCandidates(typedKeys, context)),
-    ...context.engines.loadLanguage('urdu').transliterateWord({ typedWord, previousWords, limit }),
+    ...readings,
   ].map((candidate) => applyTypedCapitals(candidate, typedKeys));
   return removeDuplicateCandidates(candidates).slice(0, limit);
+}
+
+/** The engine would read `ali's` as one unknown word, so it receives only the stem. */
+function findPossessiveCandidates(
+  { base, typedKeys }: Token,
+  context: TypingContext,
+  limit: number,
+): Candidate[] {
+  const typedStem = typedKeys.slice(0, -POSSESSIVE_SUFFIX.length);
+  const [firstText, ...otherTexts] = findTokenCandidates({ base, typedKeys: typedStem }, context, limit).map(
+    ({ text }) => appendPossessiveSuffix(text, typedStem),
+  );
+  return [firstText, typedKeys, ...otherTexts].map(createCandidate);
 }
 
 /** A word that was learned in Latin letters takes the capitals of `typedKeys`, if there are any. */
