@@ -22,6 +22,22 @@ test('inserts an emoji from a category', async () => {
   expect(keyboard.getFieldText()).toBe('🇵🇰');
 });
 
+test('spaces the category tabs at least 44 dp apart on a keyboard 360 dp wide', async () => {
+  const keyboard = await openEmojiPanel({ viewport: { width: 360 } });
+
+  const [firstTab, secondTab] = keyboard.getScene().header;
+
+  expect(secondTab.frame.x - firstTab.frame.x).toBeGreaterThanOrEqual(44);
+});
+
+test('selects the Recent key when it is tapped', async () => {
+  const keyboard = await openEmojiPanel();
+
+  await keyboard.tapControls('Recent');
+
+  expect(keyboard.findNode('Recent').accessibility.isSelected).toBe(true);
+});
+
 test('reopens on the recent emoji, latest first', async () => {
   const keyboard = await openEmojiPanel();
   await keyboard.tapGridCell('😀');

@@ -78,8 +78,8 @@ export class EmojiBrowser {
   }
 
   private createPanel(selectedTabId: EmojiPanel['selectedTabId'], emojiList: readonly string[]): EmojiPanel {
-    const tabs = [{ id: 'recent', name: 'Recent' } as const, ...this.getCatalog().categories];
-    return { type: 'emoji', tabs, selectedTabId, cells: this.createCells(emojiList) };
+    const { categories } = this.getCatalog();
+    return { type: 'emoji', categories, selectedTabId, cells: this.createCells(emojiList) };
   }
 
   private createCells(emojiList: readonly string[]): GridCell[] {

@@ -4,11 +4,10 @@ import type { Candidate } from '../engine/types';
 import type { GridCell } from './scene/types';
 
 export type EmojiTabId = EmojiCategoryId | 'recent';
-type EmojiTab = { id: EmojiTabId; name: string };
 
 export type EmojiPanel = {
   type: 'emoji';
-  tabs: readonly EmojiTab[];
+  categories: readonly { id: EmojiCategoryId; name: string }[];
   selectedTabId: EmojiTabId | 'search';
   cells: readonly GridCell[];
 };

@@ -1,5 +1,5 @@
 import type { KeyboardIconName } from './icon-name';
-import type { KeyAction, KeyDefinition, KeyPage } from './types';
+import type { KeyAction, KeyDefinition, KeyPage, KeyRow } from './types';
 
 const WIDE_KEY_WIDTH = 1.5;
 
@@ -48,3 +48,15 @@ export const SPACE_KEY: KeyDefinition = {
 
 /** The row below a panel. */
 export const PANEL_ROW = [createPageKey('letters'), SPACE_KEY, BACKSPACE_KEY];
+
+/** Search and Recent are in this row so that each category tab above is wide enough for a thumb. */
+export function getEmojiPanelRow(isRecentSelected: boolean): KeyRow {
+  const recentKey = createIconKey('recent', 'Recent', { type: 'showEmojiTab', tabId: 'recent' });
+  return [
+    createPageKey('letters'),
+    isRecentSelected ? { ...recentKey, style: 'selected' } : recentKey,
+    SPACE_KEY,
+    createIconKey('search', 'Search emoji', { type: 'searchEmoji', query: '' }),
+    BACKSPACE_KEY,
+  ];
+}

@@ -1,5 +1,6 @@
 import type { KeyboardMode } from '@/persistence/settings-store';
 import type { EnterAction, FieldType } from '../controller/input-field';
+import type { EmojiTabId } from '../controller/panel';
 import type { LatinState } from '../controller/typing/types';
 import type { KeyboardIconName } from './icon-name';
 
@@ -31,6 +32,8 @@ export type KeyAction =
   | { type: 'cycleLatinState' }
   | { type: 'showPage'; page: KeyPage }
   | { type: 'showEmoji' }
+  | { type: 'showEmojiTab'; tabId: EmojiTabId }
+  | { type: 'searchEmoji'; query: string }
   | { type: 'showKeyboardPicker' };
 
 export type KeyLabel =

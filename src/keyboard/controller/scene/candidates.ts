@@ -1,7 +1,7 @@
 import type { Candidate } from '../../engine/types';
 import { getBounds, getColumnFrame, getRowFrame, insetFrame, type Frame } from '../../layouts/frame';
 import type { Control, SceneElement } from '../control';
-import { memoizeLastCall } from '../memoize-last-call';
+import { memoizeLastCall } from '../memoize';
 import { getLanguage, type TypingState } from '../typing';
 import {
   createIconButton,

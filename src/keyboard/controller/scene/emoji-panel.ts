@@ -9,7 +9,6 @@ import {
   createNode,
   createText,
   describeButton,
-  type IconButtonOptions,
   type SceneStyle,
 } from './nodes';
 import { createEmptyState } from './notices';
@@ -22,18 +21,14 @@ export const EMOJI_FONT_SIZE = 28;
 
 export function createEmojiTabs(panel: EmojiPanel, { geometry, theme }: SceneStyle): SceneElement[] {
   const { tabBarFrame, gridFrame } = getGridPanelFrames(geometry);
-  const buttons: IconButtonOptions[] = [
-    { id: 'search', icon: 'search', label: 'Search emoji', action: { type: 'searchEmoji', query: '' } },
-    ...panel.tabs.map(({ id, name }): IconButtonOptions => ({
-      id,
-      icon: id,
-      label: name,
-      action: { type: 'showEmojiTab', tabId: id },
-    })),
-  ];
-  const tabs = buttons.map((button, index) => {
-    const hitFrame = getColumnFrame(tabBarFrame, index, buttons.length);
-    return createIconButton({ ...button, isSelected: button.id === panel.selectedTabId }, hitFrame, theme);
+  const tabs = panel.categories.map(({ id, name }, index) => {
+    const action = { type: 'showEmojiTab', tabId: id } as const;
+    const hitFrame = getColumnFrame(tabBarFrame, index, panel.categories.length);
+    return createIconButton(
+      { id, icon: id, label: name, action, isSelected: id === panel.selectedTabId },
+      hitFrame,
+      theme,
+    );
   });
   if (panel.cells.length > 0) return tabs;
   return panel.selectedTabId === 'search'

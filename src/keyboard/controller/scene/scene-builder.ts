@@ -2,12 +2,12 @@ import type { Settings } from '@/persistence/settings-store';
 import { memoizeRecent } from '../../engine/memoize';
 import { getKeyRows } from '../../layouts';
 import type { Frame } from '../../layouts/frame';
-import { PANEL_ROW } from '../../layouts/function-keys';
+import { getEmojiPanelRow, PANEL_ROW } from '../../layouts/function-keys';
 import { getKeyboardGeometry } from '../../layouts/geometry';
-import type { LayoutOptions } from '../../layouts/types';
+import type { KeyRow, LayoutOptions } from '../../layouts/types';
 import { isControl, type Control, type Popup, type SceneElement } from '../control';
 import type { FieldPolicy } from '../field-policy';
-import { memoizeLastCall } from '../memoize-last-call';
+import { memoizeLastCall } from '../memoize';
 import type { Panel } from '../panel';
 import type { Press } from '../touch-tracker';
 import type { KeyboardViewport } from '../types';
@@ -64,7 +64,8 @@ export class SceneBuilder {
     const notice = this.getNotice(policy, settings.conversionEnabled, style);
     const hasWidth = viewport.width > 0;
     const header = hasWidth ? this.getHeader(panel, input.typingState, toolbar, notice, style) : EMPTY_LAYER;
-    const getKeys = this.getKeyLayerCache(panel?.type, style);
+    const isRecentEmojiSelected = panel?.type === 'emoji' && panel.selectedTabId === 'recent';
+    const getKeys = this.getKeyLayerCache(panel?.type, isRecentEmojiSelected, style);
     const keys = hasWidth ? getKeys(JSON.stringify(input.layout)) : EMPTY_LAYER;
     const overlay = this.getOverlay(modalPopup, input.presses, policy.allowsKeyPreview, style);
 
@@ -127,26 +128,33 @@ function createHeader(
 
 function createKeyLayerCache(
   panelType: Panel['type'] | undefined,
+  isRecentEmojiSelected: boolean,
   style: SceneStyle,
 ): (layoutJson: string) => Layer {
-  return memoizeRecent(KEY_LAYER_CACHE_SIZE, (layoutJson) =>
-    createKeys(panelType, JSON.parse(layoutJson), style),
-  );
+  return memoizeRecent(KEY_LAYER_CACHE_SIZE, (layoutJson) => {
+    const rows = getVisibleKeyRows(panelType, isRecentEmojiSelected, JSON.parse(layoutJson));
+    return createLayer(createKeyControls(rows, style));
+  });
 }
 
-function createKeys(panelType: Panel['type'] | undefined, layout: LayoutOptions, style: SceneStyle): Layer {
+function getVisibleKeyRows(
+  panelType: Panel['type'] | undefined,
+  isRecentEmojiSelected: boolean,
+  layout: LayoutOptions,
+): KeyRow[] {
   switch (panelType) {
     case undefined:
     case 'emojiSearch':
-      return createLayer(createKeyControls(getKeyRows(layout), style));
+      return getKeyRows(layout);
     case 'emoji':
+      return [getEmojiPanelRow(isRecentEmojiSelected)];
     case 'messages':
     case 'moreCandidates':
-      return createLayer(createKeyControls([PANEL_ROW], style));
+      return [PANEL_ROW];
     case 'forgetCandidate':
     case 'appOnlyFeature':
     case 'voice':
-      return EMPTY_LAYER;
+      return [];
   }
 }
 

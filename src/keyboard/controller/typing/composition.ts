@@ -1,5 +1,5 @@
 import type { Candidate } from '../../engine/types';
-import { memoizeByIdentity } from './memoize-by-identity';
+import { memoizeByIdentity } from '../memoize';
 import { endsWithWordCharacter } from './text-context';
 
 const WORD_KINDS = ['romanWord', 'urduWord', 'englishWord', 'verbatimToken'] as const;

@@ -5,7 +5,7 @@ import { createChangeEmitter, type Subscribe } from '@/utils/change-emitter';
 import type { Unsubscribe } from '@/utils/event-emitter';
 import type { Candidate, LearnedVocabulary } from '../../engine/types';
 import { DEFAULT_INPUT_FIELD, type InputField } from '../input-field';
-import { memoizeLastCall } from '../memoize-last-call';
+import { memoizeLastCall } from '../memoize';
 import type { TextEditor } from '../text-editor';
 import { EMPTY_COMPOSITION, type Composition } from './composition';
 import type { EngineProvider } from './engine-provider';

@@ -1,6 +1,6 @@
 import type { UrduEngine } from '../../../engine/types';
 import { getTextBeforeActiveWord, isSpaceSegment, type Composition, type Segment } from '../composition';
-import { memoizeByIdentity } from '../memoize-by-identity';
+import { memoizeByIdentity } from '../../memoize';
 import { getPreviousWords } from '../text-context';
 import { hasPossessiveSuffix } from './possessives';
 
