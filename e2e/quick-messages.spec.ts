@@ -59,6 +59,17 @@ test('finds a greeting from a query typed on the Takhti keyboard', async ({ page
   await expect(getButton(page, GREETINGS.Jumma[0])).toBeInViewport();
 });
 
+test('keeps a greeting listed while Takhti converts a half-typed query', async ({ page }) => {
+  await openApp(page, '/messages');
+  await getSearchField(page).tap();
+
+  await tapKeys(page, 'suba');
+
+  await expect(getSearchField(page)).toHaveValue('صوبہ');
+  await expect(page.getByRole('tab', { name: /^Greetings · / })).toBeVisible();
+  await expect(getButton(page, FIRST_GREETING)).toBeInViewport();
+});
+
 test('shows the first match and keeps the focus when the list was scrolled', async ({ page }) => {
   await openApp(page, '/messages');
   await getButton(page, GREETINGS['Good night'][0]).scrollIntoViewIfNeeded();

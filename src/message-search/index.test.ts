@@ -1,4 +1,5 @@
 import { BUILT_IN_MESSAGES } from '@/constants/built-in-messages';
+import { typeText } from '@tests/support/typing-keyboard';
 import { createMessageSearch } from '.';
 import { createMemoryDependencies } from '../../tools/replay-keys/memory-dependencies';
 
@@ -49,6 +50,32 @@ test.each([
   expect(queries.filter((query) => !searchTexts(texts, query).includes(expectedText))).toEqual([]);
 });
 
+test.each([
+  ['namaz', 'نماز'],
+  ['subah', 'صبح'],
+  ['salgirah', 'سالگرہ'],
+  ['khandan', 'خاندان'],
+  ['shukriya', 'شکریہ'],
+  ['jumma', 'جمعہ'],
+])('keeps the match after every key of "%s" that Takhti converts', async (word, expectedText) => {
+  const texts = ['نام', 'سب سے', 'خان', 'سال', expectedText];
+  const queries = await Promise.all([...word].map((_, index) => typeText(word.slice(0, index + 1))));
+
+  expect(queries.filter((query) => !searchTexts(texts, query).includes(expectedText))).toEqual([]);
+});
+
+test('ranks an Urdu word above a word with the same consonants', () => {
+  expect(searchTexts(['نماز', 'نام'], 'نام')).toEqual(['نام', 'نماز']);
+});
+
+test('does not match a complete Urdu word by its first letter', () => {
+  expect(searchTexts(['دل سے', 'دعا کرو'], 'دعا')).toEqual(['دعا کرو']);
+});
+
+test('matches only the last Urdu word by its consonants', () => {
+  expect(searchTexts(['نماز پڑھو', 'نام پڑھو'], 'نام پڑھو')).toEqual(['نام پڑھو']);
+});
+
 test('ranks the typed word above a word that it only starts to spell', () => {
   expect(searchTexts(['نماز', 'نام'], 'nam')).toEqual(['نام', 'نماز']);
 });
@@ -87,4 +114,17 @@ test('finds every built-in message by its pasted text', () => {
   const { searchMessages } = createMessageSearch(BUILT_IN_MESSAGES, engines);
 
   expect(BUILT_IN_MESSAGES.filter((message) => !searchMessages(message.text).includes(message))).toEqual([]);
+});
+
+test('stops preloading when the budget is spent', () => {
+  expect(createMessageSearch(BUILT_IN_MESSAGES, engines).preload(0)).toBe(false);
+});
+
+test('completes a partly preloaded index on the first query', () => {
+  const search = createMessageSearch(BUILT_IN_MESSAGES, engines);
+  const expectedMatches = createMessageSearch(BUILT_IN_MESSAGES, engines).searchMessages('eid');
+
+  search.preload(1);
+
+  expect(search.searchMessages('eid')).toEqual(expectedMatches);
 });

@@ -9,8 +9,11 @@ import { extractSearchWords } from './search-words';
 const MAX_QUERY_WORD_COUNT = 10;
 
 export type MessageSearch = {
-  /** Loads the engine and builds the index, which the first query otherwise does. */
-  preload: () => void;
+  /**
+   * Loads the engine, then builds the index for about `budgetMs`. Returns true once the index is complete.
+   * The first query does whatever is left.
+   */
+  preload: (budgetMs: number) => boolean;
   /** Returns the matches, best first, or every message if `query` has no word. */
   searchMessages: (query: string) => readonly QuickMessage[];
 };
@@ -19,11 +22,18 @@ export function createMessageSearch(
   messages: readonly QuickMessage[],
   engines: EngineProvider,
 ): MessageSearch {
+  const indexSteps = buildMessageIndex(messages);
   let index: MessageIndex | null = null;
   let previousScoresByTerm = new Map<string, Scores>();
 
+  function runIndexStep(): void {
+    const step = indexSteps.next();
+    if (step.done) index = step.value;
+  }
+
   function getIndex(): MessageIndex {
-    return (index ??= buildMessageIndex(messages));
+    while (index === null) runIndexStep();
+    return index;
   }
 
   /** A keystroke changes one term, so the others reuse their scores from the previous query. */
@@ -38,9 +48,11 @@ export function createMessageSearch(
   }
 
   return {
-    preload() {
+    preload(budgetMs) {
       engines.loadLanguage('urdu');
-      getIndex();
+      const deadlineMs = Date.now() + budgetMs;
+      while (index === null && Date.now() < deadlineMs) runIndexStep();
+      return index !== null;
     },
     searchMessages(query) {
       const words = extractSearchWords(query).slice(0, MAX_QUERY_WORD_COUNT);

@@ -13,14 +13,16 @@ export type MessageIndex = {
   postingsByPrefix: ReadonlyMap<string, readonly Posting[]>;
 };
 
-export function buildMessageIndex(messages: readonly QuickMessage[]): MessageIndex {
+/** Yields after each small step, so that the caller can spread the work over several frames. */
+export function* buildMessageIndex(messages: readonly QuickMessage[]): Generator<void, MessageIndex> {
   // Normalization is the slow step, so it runs once for each distinct token.
   const messageIndexesByToken = new Map<string, number[]>();
-  messages.forEach(({ text, topic = '' }, messageIndex) => {
+  for (const [messageIndex, { text, topic = '' }] of messages.entries()) {
     for (const token of `${text} ${topic}`.split(' ')) {
       appendValue(messageIndexesByToken, token, messageIndex);
     }
-  });
+    yield;
+  }
 
   const postingsByPrefix = new Map<string, Posting[]>();
   for (const [token, messageIndexes] of messageIndexesByToken) {
@@ -29,9 +31,11 @@ export function buildMessageIndex(messages: readonly QuickMessage[]): MessageInd
         appendValue(postingsByPrefix, word.slice(0, length), { word, messageIndexes });
       }
     }
+    yield;
   }
   for (const [prefix, postings] of postingsByPrefix) {
     if (prefix.length === 1) postingsByPrefix.set(prefix, mergePostings(prefix, postings, messages));
+    yield;
   }
   return { messages, postingsByPrefix };
 }
@@ -62,8 +66,18 @@ export function findPostings(index: MessageIndex, prefix: string): Posting[] {
   return getCandidatePostings(index, prefix).filter(({ word }) => word.startsWith(prefix));
 }
 
-export function containsPrefix(index: MessageIndex, prefix: string): boolean {
+function containsPrefix(index: MessageIndex, prefix: string): boolean {
   return getCandidatePostings(index, prefix).some(({ word }) => word.startsWith(prefix));
+}
+
+/** Appends each of `suffixes` to each of `prefixes`, and returns the results that start an indexed word. */
+export function extendPrefixes(
+  index: MessageIndex,
+  prefixes: readonly string[],
+  suffixes: readonly string[],
+): string[] {
+  const extendedPrefixes = new Set(prefixes.flatMap((prefix) => suffixes.map((suffix) => prefix + suffix)));
+  return [...extendedPrefixes].filter((prefix) => containsPrefix(index, prefix));
 }
 
 export function containsWord(index: MessageIndex, word: string): boolean {

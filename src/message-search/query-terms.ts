@@ -4,6 +4,7 @@ import type { UrduEngine } from '@/keyboard/engine/types';
 import { containsWord, findPostings, type MessageIndex } from './message-index';
 import { findUrduPrefixes } from './roman-prefixes';
 import { extractSearchWords } from './search-words';
+import { findSimilarPrefixes } from './similar-prefixes';
 
 const CANDIDATE_COUNT = 10;
 const COMPLETE_WORD_CANDIDATE_COUNT = 2;
@@ -36,9 +37,14 @@ export function createQueryTerms(
   }
   // The last word may be half-typed even if it is also a whole word.
   const lastIndex = words.length - 1;
-  if (ROMAN_TOKEN.test(words[lastIndex])) terms[lastIndex].push(...findUrduPrefixes(words[lastIndex], index));
+  terms[lastIndex].push(...findPrefixes(words[lastIndex], index));
 
   return terms.map((term) => [...new Set(term)].filter(Boolean));
+}
+
+function findPrefixes(typedWord: string, index: MessageIndex): string[] {
+  if (ROMAN_TOKEN.test(typedWord)) return findUrduPrefixes(typedWord, index);
+  return containsUrduLetter(typedWord) ? findSimilarPrefixes(typedWord, index) : [];
 }
 
 function findSpellings(typedWord: string, engine: UrduEngine, index: MessageIndex): string[] {

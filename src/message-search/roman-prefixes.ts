@@ -1,4 +1,4 @@
-import { containsPrefix, type MessageIndex } from './message-index';
+import { extendPrefixes, type MessageIndex } from './message-index';
 
 /** A vowel pair, a single vowel, or a consonant that may be doubled or followed by `h`. */
 const ROMAN_UNIT = /aa+|ee+|oo+|ai|ei|au|ou|ia|ua|[aeiou]|([^aeiou])\1*h?/g;
@@ -87,9 +87,6 @@ function getUnitSpellings(unit: string, unitIndex: number, units: readonly strin
 export function findUrduPrefixes(romanPrefix: string, index: MessageIndex): string[] {
   const units = romanPrefix.match(ROMAN_UNIT) ?? [];
   let prefixes = [''];
-  for (const spellings of units.map(getUnitSpellings)) {
-    const extendedPrefixes = new Set(combineSpellings(prefixes, spellings));
-    prefixes = [...extendedPrefixes].filter((prefix) => containsPrefix(index, prefix));
-  }
+  for (const spellings of units.map(getUnitSpellings)) prefixes = extendPrefixes(index, prefixes, spellings);
   return prefixes;
 }

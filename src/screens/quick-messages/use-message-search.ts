@@ -7,6 +7,8 @@ import { QUICK_MESSAGE_STORE, type QuickMessage } from '@/persistence/quick-mess
 
 /** Lets the list draw before the engine and the index load. */
 const PRELOAD_DELAY_MS = 500;
+/** Half a frame, so that touches and scrolling continue while the index builds. */
+const PRELOAD_BUDGET_MS = 8;
 
 /** Returns the messages of every category that match `query`. */
 export function useMessageSearch(query: string): readonly QuickMessage[] {
@@ -19,7 +21,11 @@ export function useMessageSearch(query: string): readonly QuickMessage[] {
   );
 
   useEffect(() => {
-    const timeoutId = setTimeout(search.preload, PRELOAD_DELAY_MS);
+    let timeoutId = setTimeout(continuePreload, PRELOAD_DELAY_MS);
+    function continuePreload(): void {
+      const isComplete = search.preload(PRELOAD_BUDGET_MS);
+      if (!isComplete) timeoutId = setTimeout(continuePreload, 0);
+    }
     return () => clearTimeout(timeoutId);
   }, [search]);
 

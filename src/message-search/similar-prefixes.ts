@@ -1,0 +1,35 @@
+import { containsWord, extendPrefixes, type MessageIndex } from './message-index';
+
+/** In the form of search words, where ہ also stands for ھ, and ن for ں. */
+const VOWEL_LETTERS = [...'اعویہء'];
+const OPTIONAL_VOWEL = ['', ...VOWEL_LETTERS];
+const FINAL_NASAL_VOWEL = /(.[اوی])ن$/;
+/** Takhti converts one or two keys to a particle: `s` gives سے. */
+const MAX_PARTICLE_LENGTH = 2;
+
+/** Each group has the letters whose Roman spellings start with the same key. */
+const LETTER_GROUPS = ['اع', 'ہح', 'تٹط', 'دڈ', 'رڑ', 'سصثش', 'زذضظژ', 'کقخ', 'گغ'];
+
+function getSimilarLetters(letter: string): string[] {
+  return [...(LETTER_GROUPS.find((group) => group.includes(letter)) ?? letter)];
+}
+
+/**
+ * Returns the prefixes of indexed words that have the consonant sounds of `urduWord`.
+ * Takhti converts a half-typed word as if it were whole: `nama` arrives as نامہ and means the نم of نماز.
+ */
+export function findSimilarPrefixes(urduWord: string, index: MessageIndex): string[] {
+  const [firstLetter, ...otherLetters] = urduWord.replace(FINAL_NASAL_VOWEL, '$1');
+  const consonants = otherLetters.filter((letter) => !VOWEL_LETTERS.includes(letter));
+  // A first letter alone would add unrelated messages to a word that has its own matches, such as دعا.
+  const isCompleteWord = urduWord.length > MAX_PARTICLE_LENGTH && containsWord(index, urduWord);
+  if (isCompleteWord && consonants.length === 0) return [];
+
+  let prefixes = getSimilarLetters(firstLetter);
+  for (const consonant of consonants) {
+    for (const suffixes of [OPTIONAL_VOWEL, OPTIONAL_VOWEL, getSimilarLetters(consonant)]) {
+      prefixes = extendPrefixes(index, prefixes, suffixes);
+    }
+  }
+  return prefixes;
+}
