@@ -15,6 +15,13 @@ test('captures Home in each keyboard status', async ({ page }) => {
   }
 });
 
+test('captures Home while the keyboard is disabled', async ({ page }) => {
+  await openApp(page, '/', { settings: { conversionEnabled: false } });
+
+  await expect(getButton(page, 'Turn on Urdu typing')).toBeVisible();
+  await saveScreenshot(page, 'home-disabled');
+});
+
 for (const platform of ['android', 'ios']) {
   test(`captures the ${platform} setup steps`, async ({ page }) => {
     await openApp(page, '/setup', { switches: { platform, keyboardStatus: 'notEnabled' } });

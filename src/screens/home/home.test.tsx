@@ -51,6 +51,20 @@ test('opens the wizard for a status step on iOS', async () => {
   expect(app.getPathname()).toBe('/setup');
 });
 
+test('does not invite Urdu typing while the keyboard is disabled', async () => {
+  await renderHome({ settings: { conversionEnabled: false } });
+
+  expect(screen.queryByLabelText('Try the keyboard')).toBeNull();
+});
+
+test('turns a disabled keyboard back on', async () => {
+  await renderHome({ settings: { conversionEnabled: false } });
+
+  await pressButton('Turn on Urdu typing');
+
+  expect(screen.getByText('Keyboard is active')).toBeOnTheScreen();
+});
+
 test('hides Remove ads after a purchase', async () => {
   await renderHome({ settings: { adsRemoved: true } });
 

@@ -48,7 +48,7 @@ export function HomeScreen(): ReactElement {
             onCopy={handleCopyPracticeText}
           />
         )}
-        {(status === 'notEnabled' || status === 'enabled') && (
+        {status !== null && status !== 'active' && (
           <InactiveKeyboardCard
             status={status}
             onStep={handleStatusStep}

@@ -6,10 +6,13 @@ import { useSettings } from '@/hooks/use-settings';
 import { useTextSharing } from '@/hooks/use-text-sharing';
 import type { KeyboardStatus } from '@/services/keyboard-status/types';
 
+/** `disabled` is an active keyboard whose "Disable keyboard" setting is on. */
+export type HomeStatus = KeyboardStatus | 'disabled';
+
 type HomeViewModel = {
   needsSetup: boolean;
   hasAds: boolean;
-  status: KeyboardStatus | null;
+  status: HomeStatus | null;
   practiceText: string;
   handlePracticeTextChange: (text: string) => void;
   handleCopyPracticeText: () => void;
@@ -19,14 +22,16 @@ type HomeViewModel = {
 
 export function useHomeViewModel(): HomeViewModel {
   const { keyboardStatus } = useServices();
-  const { settings } = useSettings();
+  const { settings, updateSettings } = useSettings();
   const { copyText } = useTextSharing();
-  const status = useKeyboardStatus();
+  const systemStatus = useKeyboardStatus();
+  const status = systemStatus === 'active' && !settings.conversionEnabled ? 'disabled' : systemStatus;
   const [practiceText, setPracticeText] = useState('');
 
   function handleStatusStep(): void {
+    if (status === 'disabled') updateSettings({ conversionEnabled: true });
     // iOS has no input picker, and its steps need the wizard's instructions.
-    if (keyboardStatus.platform === 'ios') router.navigate('/setup');
+    else if (keyboardStatus.platform === 'ios') router.navigate('/setup');
     else if (status === 'notEnabled') void keyboardStatus.openInputSettings();
     else void keyboardStatus.selectKeyboard();
   }

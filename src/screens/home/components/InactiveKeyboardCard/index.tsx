@@ -5,9 +5,10 @@ import { GradientCard } from '@/components/GradientCard';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { UrduText } from '@/components/UrduText';
+import type { HomeStatus } from '../../use-home-view-model';
 
 type InactiveKeyboardCardProps = {
-  status: 'notEnabled' | 'enabled';
+  status: Exclude<HomeStatus, 'active'>;
   onStep: () => void;
   onOpenGuide: () => void;
 };
@@ -22,6 +23,11 @@ const TEXT_BY_STATUS = {
     title: 'Keyboard is enabled, not selected',
     urduPrompt: 'اب تختی کو منتخب کیجیے',
     stepTitle: 'Select Takhti',
+  },
+  disabled: {
+    title: 'Keyboard is active, English only',
+    urduPrompt: 'اردو ٹائپنگ بند ہے',
+    stepTitle: 'Turn on Urdu typing',
   },
 };
 
