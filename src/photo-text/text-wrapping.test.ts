@@ -17,6 +17,12 @@ test('breaks a long run that has no spaces', () => {
   expect(getLineTexts('a'.repeat(96), 15)).toHaveLength(4);
 });
 
+test.each(['🇵🇰', '❤️', '🤲🏽', '👨‍👩‍👧'])('does not break a long run inside %s', (emoji) => {
+  const lines = getLineTexts(`مبارک${emoji.repeat(30)}`, 8);
+
+  expect(lines.map((line) => line.replaceAll(emoji, ''))).toEqual(['مبارک', '']);
+});
+
 test('loses no character of any text', () => {
   fc.assert(
     fc.property(fc.array(fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom(' ', '\n'))), (parts) => {

@@ -20,8 +20,11 @@ const BISMILLAH_WIDTH_EM = 12.2;
 
 const URDU_LETTER = /[\u0621-\u064A\u0671-\u06D3]/;
 const MARKS = /[\u0610-\u061A\u064B-\u065F\u0670\u06D6-\u06ED\u200B-\u200F\uFE0F]/g;
-/** A word or one whitespace character. A longer run, such as a URL, may break after 24 characters. */
-const TOKENS = /\S{1,24}|\s/gu;
+/**
+ * A word or one whitespace character. A longer run, such as a URL, may break after 24 characters.
+ * A flag counts as one character, as does an emoji with its variation selector, skin tone and joined parts.
+ */
+const TOKENS = /(?:[\u{1F1E6}-\u{1F1FF}]{2}|\S(?:\uFE0F|[\u{1F3FB}-\u{1F3FF}]|\u200D\S){0,6}){1,24}|\s/gu;
 
 function estimateLetterWidthEm(letter: string, nextCharacter: string): number {
   if ('اآدڈذرڑزژوؤءہھم'.includes(letter)) return WIDTHS_EM.narrowLetter;
