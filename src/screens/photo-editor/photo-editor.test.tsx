@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceFrames, renderEditor } from '@tests/support/photo-device';
-import { createTestLayers, createUrduText } from '@tests/support/photo-fixtures';
+import { advanceFrames, renderEditor, renderPhotoText } from '@tests/support/photo-device';
+import { createTestLayers, createTestProject, createUrduText } from '@tests/support/photo-fixtures';
 import { pressButton } from '@tests/support/render-app';
+import { throwStorageError } from '@tests/support/storage-error';
 import { router } from 'expo-router';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -43,6 +44,26 @@ test('saves an added text of several lines to the draft', async () => {
   await pressButton('Done');
 
   expect(getLayers()).toMatchObject([{ text: 'عید\nمبارک' }]);
+});
+
+test('reports an edit that cannot be stored', async () => {
+  const { store } = await renderEditor();
+  jest.spyOn(store, 'saveProject').mockImplementation(throwStorageError);
+  await fireGesture('tap', CENTER);
+
+  await pressButton('Duplicate');
+
+  expect(screen.getByText(/Couldn’t save your draft/)).toBeOnTheScreen();
+});
+
+test('explains a draft whose photo is missing', async () => {
+  const project = createTestProject({ sourceUri: 'photo.jpeg', backgroundColors: null });
+  const { files } = await renderPhotoText('/photo-text', [project]);
+  await files.deleteFile('photo.jpeg');
+
+  await pressButton('Open draft: عید مبارک');
+
+  expect(await screen.findByText('Photo not found')).toBeOnTheScreen();
 });
 
 test('edits a layer on a second tap', async () => {

@@ -3,6 +3,7 @@ import { createTemporaryFile, renderPhotoText } from '@tests/support/photo-devic
 import { createTestProject, createUrduText } from '@tests/support/photo-fixtures';
 import { renderWithMessages } from '@tests/support/quick-messages';
 import { pressButton } from '@tests/support/render-app';
+import { throwStorageError } from '@tests/support/storage-error';
 import { Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
@@ -104,6 +105,29 @@ test('explains a photo that cannot be written', async () => {
   await pressButton('Gallery');
 
   expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+});
+
+test.each(['Emerald background', 'Gallery'])(
+  'explains a draft from %s that cannot be stored',
+  async (name) => {
+    const { store } = await renderPhotoText('/photo-text');
+    jest.spyOn(store, 'saveProject').mockImplementation(throwStorageError);
+
+    await pressButton(name);
+
+    expect(await screen.findByText(/Couldn’t start a draft/)).toBeOnTheScreen();
+  },
+);
+
+test('deletes the imported photo of a draft that cannot be stored', async () => {
+  const { store, files } = await renderPhotoText('/photo-text');
+  const saveProject = jest.spyOn(store, 'saveProject').mockImplementation(throwStorageError);
+
+  await pressButton('Gallery');
+
+  await screen.findByText(/Couldn’t/);
+  const [[{ sourceUri }]] = saveProject.mock.calls;
+  expect(await files.getFileUri(sourceUri)).toBeNull();
 });
 
 test('starts a background in the status size', async () => {

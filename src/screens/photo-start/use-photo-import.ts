@@ -12,14 +12,14 @@ export type PhotoImport = {
   handlePickPhoto: (source: PhotoSource) => void;
 };
 
-export function usePhotoImport(onImport: (backdrop: Backdrop) => void): PhotoImport {
+export function usePhotoImport(onImport: (backdrop: Backdrop) => Promise<void>): PhotoImport {
   const { picker, files } = useServices().photos;
   const [isImporting, setIsImporting] = useState(false);
   const [importProblem, setImportProblem] = useState<ImportProblem | null>(null);
 
   async function pickAndImportPhoto(source: PhotoSource): Promise<void> {
     const result = await picker.pickPhoto(source);
-    if (result.status === 'picked') onImport(await importPhoto(files, result.photo));
+    if (result.status === 'picked') await onImport(await importPhoto(files, result.photo));
     else if (result.status !== 'cancelled') setImportProblem(result.status);
   }
 

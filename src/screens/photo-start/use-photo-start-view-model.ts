@@ -61,11 +61,17 @@ export function usePhotoStartViewModel(): PhotoStartViewModel {
     if (navigation.isFocused()) router.navigate(`/photo-text/${id}`);
   }
 
-  function startProject(backdrop: Backdrop): void {
+  async function startProject(backdrop: Backdrop): Promise<void> {
     const id = createId();
     const layers = createLayers({ text, font, backdrop, existingLayerCount: 0, createId });
-    store.deleteBlankProjects();
-    store.saveProject({ ...backdrop, id, layers });
+    try {
+      store.deleteBlankProjects();
+      store.saveProject({ ...backdrop, id, layers });
+    } catch {
+      showToast({ message: 'Couldn’t start a draft. Free up some space and try again.', tone: 'danger' });
+      await deletePhoto(photos.files, backdrop);
+      return;
+    }
     openProject(id);
   }
 
@@ -73,7 +79,7 @@ export function usePhotoStartViewModel(): PhotoStartViewModel {
     // A double tap would start a second project.
     if (!navigation.isFocused()) return;
     const size = BACKGROUND_SIZES[backgroundFormat];
-    startProject({ ...size, sourceUri: null, thumbnailUri: null, backgroundColors: colors });
+    void startProject({ ...size, sourceUri: null, thumbnailUri: null, backgroundColors: colors });
   }
 
   async function handleConfirmDelete(): Promise<void> {
