@@ -4,7 +4,7 @@ import { getButton } from './app';
 export const FIXED_TRANSLATION = "I will arrive at ten tomorrow morning, please don't worry.";
 
 export async function selectTranslationMode(page) {
-  await page.getByRole('tab', { name: 'Urdu → English' }).tap();
+  await page.getByRole('radio', { name: 'Urdu → English' }).tap();
 }
 
 export async function dictateSentence(page) {

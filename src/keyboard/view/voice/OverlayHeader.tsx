@@ -8,7 +8,7 @@ import { OverlayButton } from './OverlayButton';
 
 type OverlayHeaderProps = {
   theme: KeyboardTheme;
-  /** Null hides the mode tabs. */
+  /** Null hides the mode choices. */
   mode: VoiceMode | null;
   onModeSelect: (mode: VoiceMode) => void;
   onClose: () => void;
@@ -18,16 +18,16 @@ export function OverlayHeader({ theme, mode, onModeSelect, onClose }: OverlayHea
   return (
     <View style={styles.header}>
       {mode !== null && (
-        <View role="tablist" style={styles.tabs}>
+        <View role="radiogroup" aria-label="Voice mode" style={styles.modes}>
           {VOICE_MODES.map(({ value, title }) => (
             <OverlayButton
               key={value}
-              role="tab"
+              role="radio"
               shape="chip"
               theme={theme}
               title={title}
               isFilled={value === mode}
-              aria-selected={value === mode}
+              aria-checked={value === mode}
               onPress={() => onModeSelect(value)}
             />
           ))}
@@ -44,6 +44,6 @@ export function OverlayHeader({ theme, mode, onModeSelect, onClose }: OverlayHea
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingTop: 4, paddingLeft: 14, paddingRight: 4 },
-  tabs: { flexDirection: 'row', gap: 8 },
+  modes: { flexDirection: 'row', gap: 8 },
   closeButton: { width: 44, height: 44, marginLeft: 'auto', alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import type { VoiceMode } from '@/persistence/voice-result-store';
 import { TRANSLATION_DISCLOSURE, VOICE_MODES } from '@/voice/voice-messages';
 
@@ -10,24 +10,7 @@ type ModeToggleProps = { mode: VoiceMode; onSelect: (mode: VoiceMode) => void };
 export function ModeToggle({ mode, onSelect }: ModeToggleProps): ReactElement {
   return (
     <View className="gap-2 px-5 pb-3">
-      <View role="tablist" className="flex-row rounded-control bg-card">
-        {VOICE_MODES.map(({ value, title }) => (
-          <Touchable
-            key={value}
-            role="tab"
-            aria-label={title}
-            aria-selected={value === mode}
-            className="min-w-[40%] shrink grow p-1"
-            onPress={() => onSelect(value)}
-          >
-            <View
-              className={`min-h-9 grow justify-center rounded-lg px-1 ${value === mode ? 'bg-accentFill' : 'bg-card'}`}
-            >
-              <Text className="text-center text-sm font-bold text-white">{title}</Text>
-            </View>
-          </Touchable>
-        ))}
-      </View>
+      <SegmentedControl label="Voice mode" segments={VOICE_MODES} selectedValue={mode} onSelect={onSelect} />
       {mode === 'ur_en' && (
         <View className="flex-row items-center justify-center gap-1.5">
           <Icon name="cloud-upload-outline" size={15} color="muted" />
