@@ -50,7 +50,7 @@ function getErrorContent(error: VoiceError, system: SystemService): VoiceErrorCo
 
 /** Owns a `VoiceController`, which stops listening on unmount and in the background. Needs no Activity. */
 export function useVoiceInput({ canRequestPermission, isIncognito = false }: VoiceInputOptions): VoiceInput {
-  const { voice, apiClient, stores, system } = useServices();
+  const { voice, apiClient, stores, system, keyboard } = useServices();
   const [controller] = useState(
     () =>
       new VoiceController({
@@ -62,6 +62,7 @@ export function useVoiceInput({ canRequestPermission, isIncognito = false }: Voi
       }),
   );
   const state = useSyncExternalStore(controller.subscribe, controller.getState);
+  const isMicrophoneOpen = isListening(state);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
@@ -74,12 +75,19 @@ export function useVoiceInput({ canRequestPermission, isIncognito = false }: Voi
     };
   }, [controller]);
 
+  // The display timeout would otherwise end a long dictation.
+  useEffect(() => {
+    if (!isMicrophoneOpen) return;
+    keyboard.setKeepScreenOn(true);
+    return () => keyboard.setKeepScreenOn(false);
+  }, [keyboard, isMicrophoneOpen]);
+
   return {
     controller,
     state,
     errorContent: state.error && getErrorContent(state.error, system),
     micControl: {
-      isListening: isListening(state),
+      isListening: isMicrophoneOpen,
       onVolume: voice.recognizer.onVolume,
       onStart: () => void controller.startListening(),
       onStop: () => controller.stopListening(),

@@ -1,3 +1,4 @@
+import { throwStorageError } from '@tests/support/storage-error';
 import { createTestVoiceInput } from '@tests/support/voice';
 
 jest.useFakeTimers();
@@ -134,4 +135,23 @@ test('deletes the history entry when the user erases all of its text', async () 
   controller.editUrduText('');
 
   expect(resultStore.getResults()).toEqual([]);
+});
+
+test('outputs a dictation that the history cannot store', async () => {
+  const { dictateText, outputs, resultStore } = createTestVoiceInput();
+  jest.spyOn(resultStore, 'saveResult').mockImplementation(throwStorageError);
+
+  await dictateText('سلام');
+
+  expect(outputs).toEqual(['سلام']);
+});
+
+test('clears the history failure on the next successful write', async () => {
+  const { controller, dictateText, resultStore } = createTestVoiceInput();
+  jest.spyOn(resultStore, 'saveResult').mockImplementationOnce(throwStorageError);
+  await dictateText('سلام');
+
+  await dictateText('دوست');
+
+  expect(controller.getState().hasHistoryWriteFailed).toBe(false);
 });

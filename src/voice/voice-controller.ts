@@ -155,7 +155,19 @@ export class VoiceController {
     if (this.state.transcript !== previousTranscript) this.updateHistory();
   }
 
+  /** A failed write must not keep the transcript from being translated, copied or inserted. */
   private updateHistory(): void {
+    let hasFailed = false;
+    try {
+      this.writeHistoryEntry();
+    } catch {
+      hasFailed = true;
+    }
+    if (hasFailed !== this.state.hasHistoryWriteFailed)
+      this.dispatch({ type: 'historyWriteFinished', hasFailed });
+  }
+
+  private writeHistoryEntry(): void {
     const { resultStore, createId } = this.options;
     if (!resultStore) return;
     const { urduText, englishText, untranslatedSpeech } = this.state.transcript;

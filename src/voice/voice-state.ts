@@ -23,6 +23,8 @@ export type VoiceState = {
   liveText: string;
   error: VoiceError | null;
   hasTranslationFailed: boolean;
+  /** True while the history lacks the latest change to `transcript`. */
+  hasHistoryWriteFailed: boolean;
 };
 
 export type VoiceEvent =
@@ -40,6 +42,7 @@ export type VoiceEvent =
   | { type: 'urduEdited'; text: string }
   | { type: 'englishEdited'; text: string }
   | { type: 'transcriptCleared' }
+  | { type: 'historyWriteFinished'; hasFailed: boolean }
   | { type: 'resultOpened'; result: VoiceResult };
 
 export type TranslationStatus =
@@ -54,6 +57,7 @@ export const INITIAL_VOICE_STATE: VoiceState = {
   liveText: '',
   error: null,
   hasTranslationFailed: false,
+  hasHistoryWriteFailed: false,
 };
 
 export function reduceVoiceState(state: VoiceState, event: VoiceEvent): VoiceState {
@@ -99,6 +103,8 @@ export function reduceVoiceState(state: VoiceState, event: VoiceEvent): VoiceSta
       return updateTranscript(state, { englishText: event.text });
     case 'transcriptCleared':
       return { ...state, transcript: EMPTY_TRANSCRIPT, hasTranslationFailed: false };
+    case 'historyWriteFinished':
+      return { ...state, hasHistoryWriteFailed: event.hasFailed };
     case 'resultOpened': {
       const { mode, urduText, englishText, untranslatedSpeech = '' } = event.result;
       return updateTranscript(

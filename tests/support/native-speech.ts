@@ -14,6 +14,7 @@ export async function finishListening() {
   await emitSpeechEvent('end');
 }
 
-export async function selectTranslationMode() {
-  await fireEvent.press(screen.getByRole('tab', { name: 'Urdu → English' }));
+export async function finishWithTranslation() {
+  await fireEvent.press(screen.getByRole('radio', { name: 'Urdu → English' }));
+  await finishListening();
 }

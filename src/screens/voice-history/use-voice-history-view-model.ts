@@ -24,6 +24,14 @@ export function useVoiceHistoryViewModel(): VoiceHistoryViewModel {
   const showToast = useToast();
   const { copyText } = useTextSharing();
 
+  function restoreResult(result: VoiceResult): void {
+    try {
+      resultStore.saveResult(result);
+    } catch {
+      showToast({ message: 'Couldn’t restore the result. Free up some space.', tone: 'danger' });
+    }
+  }
+
   return {
     results: useSyncExternalStore(resultStore.subscribe, resultStore.getResults),
     retentionNote: `Your last ${MAX_VOICE_RESULT_COUNT} results stay on this phone.`,
@@ -33,7 +41,7 @@ export function useVoiceHistoryViewModel(): VoiceHistoryViewModel {
       resultStore.deleteResult(result.id);
       showToast({
         message: 'Result deleted',
-        action: { title: 'Undo', onPress: () => resultStore.saveResult(result) },
+        action: { title: 'Undo', onPress: () => restoreResult(result) },
       });
     },
     handleOpenRecorder: () => router.dismissTo('/voice'),

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { VOICE_RESULT_STORE } from '@/persistence/voice-result-store';
 import { createTestServices, pressButton, renderApp } from '@tests/support/render-app';
+import { throwStorageError } from '@tests/support/storage-error';
 
 async function renderHistory() {
   const services = createTestServices();
-  services.stores.getStore(VOICE_RESULT_STORE).saveResult({
+  const resultStore = services.stores.getStore(VOICE_RESULT_STORE);
+  resultStore.saveResult({
     id: 'greeting',
     mode: 'ur_en',
     urduText: 'سلام',
@@ -13,6 +15,7 @@ async function renderHistory() {
   });
   await renderApp('/voice', services);
   await pressButton('History');
+  return { resultStore };
 }
 
 test('opens both texts of a result on the Voice screen', async () => {
@@ -50,4 +53,14 @@ test('restores a deleted result on Undo', async () => {
   await pressButton('Undo');
 
   expect(screen.getByText('Hello.')).toBeOnTheScreen();
+});
+
+test('reports an Undo that cannot be stored', async () => {
+  const { resultStore } = await renderHistory();
+  await pressButton('Delete result');
+  jest.spyOn(resultStore, 'saveResult').mockImplementation(throwStorageError);
+
+  await pressButton('Undo');
+
+  expect(screen.getByText(/Couldn’t restore the result/)).toBeOnTheScreen();
 });

@@ -8,8 +8,6 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { hasText } from '@/voice/voice-state';
-import { KeepAwake } from './components/KeepAwake';
 import { ModeToggle } from './components/ModeToggle';
 import { RecorderBar } from './components/RecorderBar';
 import { Transcript } from './components/Transcript';
@@ -19,6 +17,7 @@ export function VoiceScreen(): ReactElement {
   const {
     state,
     errorContent,
+    fullScreenError,
     micControl,
     transcriptActions,
     isEditing,
@@ -31,12 +30,10 @@ export function VoiceScreen(): ReactElement {
     handleOpenHistory,
   } = useVoiceViewModel();
   const errorColor = errorContent?.isWarning ? 'warning' : 'accentText';
-  const fullScreenError = hasText(state.transcript) ? null : errorContent;
   useAnnouncement(fullScreenError?.title);
 
   return (
     <Screen>
-      {micControl.isListening && <KeepAwake />}
       <ScreenHeader title="Voice">
         {isEditing ? (
           <Chip title="Done" isFilled onPress={() => Keyboard.dismiss()} />
@@ -51,6 +48,13 @@ export function VoiceScreen(): ReactElement {
         ) : (
           <>
             {errorContent && <Notice {...errorContent} color={errorColor} message={errorContent.title} />}
+            {state.hasHistoryWriteFailed && (
+              <Notice
+                icon="alert-circle-outline"
+                color="danger"
+                message="Couldn’t save this to your history. Copy it before you leave."
+              />
+            )}
             <Transcript state={state} isEditing={isEditing} {...transcriptActions} />
           </>
         )}

@@ -8,7 +8,7 @@ import { useTextSharing } from '@/hooks/use-text-sharing';
 import { useVoiceInput, type VoiceErrorContent } from '@/hooks/use-voice-input';
 import { VOICE_RESULT_STORE, type VoiceMode } from '@/persistence/voice-result-store';
 import { PHASE_CAPTIONS } from '@/voice/voice-messages';
-import { getOutputText, type VoiceState } from '@/voice/voice-state';
+import { getOutputText, hasText, type VoiceState } from '@/voice/voice-state';
 
 export type TranscriptActions = {
   onUrduChange: (text: string) => void;
@@ -21,6 +21,8 @@ export type TranscriptActions = {
 type VoiceViewModel = {
   state: VoiceState;
   errorContent: VoiceErrorContent | null;
+  /** Replaces the transcript while that is empty. */
+  fullScreenError: VoiceErrorContent | null;
   micControl: MicControl;
   transcriptActions: TranscriptActions;
   isEditing: boolean;
@@ -33,6 +35,8 @@ type VoiceViewModel = {
   handleOpenHistory: () => void;
 };
 
+const HOME_ACTION = { title: 'Back to Home', onPress: () => router.dismissTo('/') };
+
 export function useVoiceViewModel(): VoiceViewModel {
   const { controller, state, errorContent, micControl } = useVoiceInput({ canRequestPermission: true });
   const { resultId } = useLocalSearchParams<{ resultId?: string }>();
@@ -40,6 +44,9 @@ export function useVoiceViewModel(): VoiceViewModel {
   const { copyText, shareText } = useTextSharing();
   const isEditing = use(KeyboardVisibilityContext) && !micControl.isListening;
   const outputText = getOutputText(state.mode, state.transcript);
+  const isUnsupported = state.error === 'languageUnsupported';
+  const actionableError =
+    errorContent && isUnsupported ? { ...errorContent, action: HOME_ACTION } : errorContent;
 
   useForegroundListener(() => void controller.refreshError());
 
@@ -61,6 +68,7 @@ export function useVoiceViewModel(): VoiceViewModel {
   return {
     state,
     errorContent,
+    fullScreenError: hasText(state.transcript) ? null : actionableError,
     micControl,
     transcriptActions: {
       onUrduChange: (text) => controller.editUrduText(text),
@@ -70,7 +78,7 @@ export function useVoiceViewModel(): VoiceViewModel {
       onTranslate: () => void controller.translateSpeech(),
     },
     isEditing,
-    showsRecorder: !isEditing && state.error !== 'languageUnsupported',
+    showsRecorder: !isEditing && !isUnsupported,
     caption: state.error && state.phase === 'idle' ? 'Tap to try again' : PHASE_CAPTIONS[state.phase],
     hasOutput: state.phase === 'idle' && outputText.trim() !== '',
     handleModeSelect: (mode) => controller.selectMode(mode),

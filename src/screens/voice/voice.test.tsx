@@ -1,13 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { AccessibilityInfo, AppState } from 'react-native';
+import { VOICE_RESULT_STORE } from '@/persistence/voice-result-store';
 import {
   emitSpeech,
   emitSpeechEvent,
   finishListening,
-  selectTranslationMode,
+  finishWithTranslation,
 } from '@tests/support/native-speech';
 import { createTestServices, pressButton, renderApp } from '@tests/support/render-app';
+import { throwStorageError } from '@tests/support/storage-error';
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -15,6 +17,15 @@ async function renderSpeaking(text, services = createTestServices()) {
   await renderApp('/voice', services);
   await pressButton('Start listening');
   await emitSpeech(text);
+}
+
+function renderWithoutUrduSupport() {
+  const services = createTestServices();
+  services.voice.recognizer = {
+    ...services.voice.recognizer,
+    checkSupport: async () => 'languageUnsupported',
+  };
+  return renderApp('/voice', services);
 }
 
 async function moveToBackground() {
@@ -36,6 +47,18 @@ test('keeps the text heard before an error', async () => {
 
   expect(screen.getByText('Voice input unavailable')).toBeOnTheScreen();
   expect(screen.getByLabelText('Urdu transcript')).toHaveDisplayValue('سلام');
+});
+
+test('reports a transcript that the history cannot store', async () => {
+  const services = createTestServices();
+  jest
+    .spyOn(services.stores.getStore(VOICE_RESULT_STORE), 'saveResult')
+    .mockImplementation(throwStorageError);
+  await renderSpeaking('سلام', services);
+
+  await finishListening();
+
+  expect(screen.getByText(/Couldn’t save this to your history/)).toBeOnTheScreen();
 });
 
 test('announces an error to a screen reader', async () => {
@@ -75,8 +98,7 @@ test('listens although the permission dialog paused the app', async () => {
 
 test('replaces Retry with "Speak again to translate" when the Urdu is edited', async () => {
   await renderSpeaking('سلام');
-  await selectTranslationMode();
-  await finishListening();
+  await finishWithTranslation();
   await screen.findByRole('button', { name: 'Retry' });
 
   await fireEvent.changeText(screen.getByLabelText('Urdu transcript'), 'سلام دوست');
@@ -89,8 +111,7 @@ test('shares the edited English', async () => {
   const services = createTestServices({ textSharing: { shareText: jest.fn(async () => {}) } });
   services.apiClient.defaults.adapter = async () => ({ data: { english: 'Hello.' } });
   await renderSpeaking('سلام', services);
-  await selectTranslationMode();
-  await finishListening();
+  await finishWithTranslation();
   await fireEvent.changeText(await screen.findByDisplayValue('Hello.'), 'Hello, friend.');
 
   await pressButton('Share');
@@ -99,14 +120,16 @@ test('shares the edited English', async () => {
 });
 
 test('says that Urdu is unsupported instead of offering the mic', async () => {
-  const services = createTestServices();
-  services.voice.recognizer = {
-    ...services.voice.recognizer,
-    checkSupport: async () => 'languageUnsupported',
-  };
-
-  await renderApp('/voice', services);
+  await renderWithoutUrduSupport();
 
   expect(await screen.findByText(/has no Urdu/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start listening' })).toBeNull();
+});
+
+test('leads back to Home when Urdu is unsupported', async () => {
+  await renderWithoutUrduSupport();
+
+  await pressButton('Back to Home');
+
+  expect(screen.getByRole('button', { name: 'Photo Text' })).toBeOnTheScreen();
 });

@@ -6,9 +6,10 @@ import {
   emitSpeech,
   emitSpeechEvent,
   finishListening,
-  selectTranslationMode,
+  finishWithTranslation,
 } from '@tests/support/native-speech';
 import { createTestServices, pressButton } from '@tests/support/render-app';
+import { SystemKeyboard } from '../../../../modules/system-keyboard';
 import { KEYBOARD_THEMES } from '../../controller/scene/themes';
 import { VoiceOverlay } from './VoiceOverlay';
 
@@ -39,9 +40,8 @@ test.each([
 
 test('inserts the Urdu on request after a failed translation', async () => {
   const { onInsert } = await renderOverlay();
-  await selectTranslationMode();
   await emitSpeech('سلام');
-  await finishListening();
+  await finishWithTranslation();
   await screen.findByText(/Translation failed/);
 
   await pressButton('Insert Urdu');
@@ -79,6 +79,15 @@ test('releases the microphone without inserting when it unmounts', async () => {
 
   expect(ExpoSpeechRecognitionModule.abort).toHaveBeenCalledTimes(1);
   expect(onInsert).not.toHaveBeenCalled();
+});
+
+test('keeps the display on only while it listens', async () => {
+  await renderOverlay();
+  await emitSpeech('سلام');
+
+  await finishListening();
+
+  expect(SystemKeyboard.setKeepScreenOn.mock.calls).toEqual([[true], [false]]);
 });
 
 test('asks for the microphone through the app', async () => {

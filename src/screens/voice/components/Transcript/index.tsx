@@ -45,7 +45,7 @@ export function Transcript({
       {editedField !== 'english' && (
         <TranscriptCard
           minTextHeight={MIN_URDU_TEXT_HEIGHT}
-          title={hasEditableText ? 'Urdu · tap to edit' : 'Urdu'}
+          title={hasEditableText && !isEditing ? 'Urdu · tap to edit' : 'Urdu'}
           isHighlighted={!isEditable || editedField === 'urdu'}
           actions={
             hasEditableText && (
@@ -75,11 +75,13 @@ export function Transcript({
           )}
         </TranscriptCard>
       )}
-      <TranslationNotice status={getTranslationStatus(state)} onTranslate={onTranslate} />
+      {editedField !== 'english' && (
+        <TranslationNotice status={getTranslationStatus(state)} onTranslate={onTranslate} />
+      )}
       {showsEnglish && (
         <TranscriptCard
           minTextHeight={MIN_ENGLISH_TEXT_HEIGHT}
-          title={isEditable ? 'English · tap to edit' : 'English'}
+          title={isEditable && !isEditing ? 'English · tap to edit' : 'English'}
           isHighlighted={isEditable}
         >
           <PlainTextInput
