@@ -10,7 +10,7 @@ import { seedUserMessages } from '../support/quick-messages';
 
 const COUPLET = 'ستاروں سے آگے جہاں اور بھی ہیں\nابھی عشق کے امتحاں اور بھی ہیں';
 
-test('start screen', async ({ page }) => {
+test('captures the start screen and its errors', async ({ page }) => {
   await openApp(page, '/photo-text', { switches: { camera: 'denied', photoFile: 'unreadable' } });
   await expect(page.getByText('No drafts yet')).toBeVisible();
   await saveScreenshot(page, 'photo-start');
@@ -24,12 +24,25 @@ test('start screen', async ({ page }) => {
   await expect(page.getByText('Couldn’t open that file')).toBeVisible();
   await saveScreenshot(page, 'photo-start-unreadable');
 
+  await setDevSwitch(page, 'camera', 'unavailable');
+  await getButton(page, 'Camera').click();
+  await expect(page.getByText('Couldn’t open the camera')).toBeVisible();
+  await saveScreenshot(page, 'photo-start-camera-unavailable');
+});
+
+test('captures the drafts that cannot be opened', async ({ page }) => {
+  const project = createTestProject({ sourceUri: 'deleted.jpeg', backgroundColors: null });
+  await seedRecords(page, 'photo-projects', { [project.id]: project });
+  await openApp(page, `/photo-text/${project.id}`);
+  await expect(page.getByText('Photo not found')).toBeVisible();
+  await saveScreenshot(page, 'photo-draft-photo-missing');
+
   await page.goto('/photo-text/unknown');
   await expect(page.getByText('Draft not found')).toBeVisible();
   await saveScreenshot(page, 'photo-draft-not-found');
 });
 
-test('editor and drafts', async ({ page }) => {
+test('captures the editor and the drafts', async ({ page }) => {
   await seedRecords(page, 'photo-projects', {
     verse: createTestProject({
       id: 'verse',
@@ -75,7 +88,7 @@ test('editor and drafts', async ({ page }) => {
   await saveScreenshot(page, 'photo-start-delete');
 });
 
-test('text entry', async ({ page }) => {
+test('captures the text entry form', async ({ page }) => {
   await openDraft(page, createTestProject({ layers: [] }));
   await getButton(page, 'Add text').click();
   await page.getByLabel('Text on the picture').fill(COUPLET);
@@ -89,7 +102,7 @@ test('text entry', async ({ page }) => {
   await saveScreenshot(page, 'photo-text-entry-discard');
 });
 
-test('limits and failures', async ({ page }) => {
+test('captures the layer limit and the failed saves', async ({ page }) => {
   await openDraft(
     page,
     createTestProject({ backgroundColors: ['#0B8FB0', '#15246B'], layers: createTestLayers(20) }),
@@ -108,7 +121,7 @@ test('limits and failures', async ({ page }) => {
   await saveScreenshot(page, 'photo-editor-save-denied');
 });
 
-test('incoming message', async ({ page }) => {
+test('captures a quick message on a picture', async ({ page }) => {
   await seedUserMessages(page, [createUrduText(1000), COUPLET]);
   await openApp(page, '/photo-text?messageId=seeded-0');
   await expect(page.getByText('Choose a picture for this text')).toBeVisible();
