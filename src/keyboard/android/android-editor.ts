@@ -35,6 +35,10 @@ export class AndroidEditor implements TextEditor {
     return this.nativeModule.replaceTextBeforeCursor(this.session.id, expectedText, replacementText);
   }
 
+  setComposingText(text: string): Promise<void> {
+    return this.nativeModule.setComposingText(this.session.id, text);
+  }
+
   async deleteBackward(): Promise<void> {
     const state = await this.readEditorState();
     if (state?.hasSelection) {

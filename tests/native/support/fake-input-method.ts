@@ -16,10 +16,15 @@ export class FakeInputMethod {
   performEditorAction = jest.fn(async () => {});
 
   readEditorState = jest.fn((sessionId) =>
-    this.callField(sessionId, null, ({ editor, isReadable }) =>
+    this.callField(sessionId, null, ({ editor, isReadable, composingText }) =>
       isReadable
         ? editor.readEditorState()
-        : { textBeforeCursor: null, textAfterCursor: null, hasSelection: false },
+        : {
+            textBeforeCursor: null,
+            textAfterCursor: null,
+            hasSelection: false,
+            hasComposingText: composingText !== '',
+          },
     ),
   );
 
@@ -35,6 +40,13 @@ export class FakeInputMethod {
         ? editor.replaceTextBeforeCursor(expectedText, replacementText)
         : 'mismatch',
     );
+  }
+
+  setComposingText(sessionId, text) {
+    return this.callField(sessionId, undefined, async (field) => {
+      await field.editor.replaceTextBeforeCursor(field.composingText, text);
+      field.composingText = text;
+    });
   }
 
   moveCursor(sessionId, codeUnitOffset) {
@@ -59,7 +71,7 @@ export class FakeInputMethod {
     const editor = createMemoryEditor({ text, maxLength });
     editor.subscribe(() => this.events.emit('onSelectionChange'));
     const id = this.nextSessionId++;
-    this.focusedField = { id, editor, isReadable, latencyMs };
+    this.focusedField = { id, editor, isReadable, latencyMs, composingText: '' };
     this.publishSession({ ...TEXT_SESSION, ...session, id });
     return editor;
   }
@@ -73,6 +85,7 @@ export class FakeInputMethod {
   }
 
   publishSession(session) {
+    this.focusedField.composingText = '';
     this.visibleSession = session;
     this.events.emit('onInputSessionChange', { session });
   }
