@@ -9,7 +9,10 @@ import { devSwitchesById } from './dev-switch';
 import { DevSwitchRow } from './DevSwitchRow';
 
 export function DevMenu({ children }: PropsWithChildren): ReactElement {
-  const [openView, setOpenView] = useState<'menu' | 'playground' | null>(null);
+  const [openView, setOpenView] = useState<'menu' | 'playground' | 'errorScreen' | null>(null);
+
+  // The root layout's error boundary catches this and shows the error screen.
+  if (openView === 'errorScreen') throw new Error('The dev menu simulated a render error.');
 
   return (
     <View className="flex-1">
@@ -27,6 +30,12 @@ export function DevMenu({ children }: PropsWithChildren): ReactElement {
         {[...devSwitchesById.values()].map((devSwitch) => (
           <DevSwitchRow key={devSwitch.id} devSwitch={devSwitch} />
         ))}
+        <Button
+          variant="danger"
+          title="Throw a render error"
+          icon="bug-outline"
+          onPress={() => setOpenView('errorScreen')}
+        />
       </Sheet>
     </View>
   );
