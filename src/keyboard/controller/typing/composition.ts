@@ -69,6 +69,11 @@ export function createSeparator(kind: SeparatorSegment['kind'], text: string): S
   return { kind, typedKeys: text, insertedText: text };
 }
 
+/** Returns a word whose text equals its keys. */
+export function createLiteralWord(kind: WordKind, text: string): WordSegment {
+  return { kind, typedKeys: text, insertedText: text };
+}
+
 export function isWordSegment(segment: Segment | undefined): segment is WordSegment {
   return WORD_KINDS.some((kind) => kind === segment?.kind);
 }
@@ -140,10 +145,7 @@ export function insertHiddenSpace(composition: Composition): Composition {
 
 /** Sets an active word whose text equals its keys, or none if `text` is empty. */
 export function setLiteralWord(composition: Composition, kind: WordKind, text: string): Composition {
-  return {
-    ...composition,
-    activeWord: text ? { segment: { kind, typedKeys: text, insertedText: text } } : null,
-  };
+  return { ...composition, activeWord: text ? { segment: createLiteralWord(kind, text) } : null };
 }
 
 /** Stops tracking every segment, so that no later key rewrites one. */

@@ -79,6 +79,32 @@ test('completes a word whose start was already in the field', async () => {
   expect(await typeText('rro{candidate1}', { mode, text: 'see you tomo' })).toBe('see you tomorrow ');
 });
 
+test('completes a word of the field that backspace has shortened', async () => {
+  const keys = `${'{backspace}'.repeat(3)}{candidate1}`;
+
+  expect(await typeText(keys, { mode, text: 'see you tomorrow' })).toBe('see you tomorrow ');
+});
+
+test('offers no completion in the middle of a word', async () => {
+  const keyboard = createTestKeyboard({ mode, text: 'helo there' });
+  await keyboard.setSelection('hel'.length);
+
+  await keyboard.typeKeys('l');
+
+  expect(keyboard.getCandidateTexts()).toEqual([]);
+});
+
+test('offers completions once the host removes the rest of the word', async () => {
+  const keyboard = createTestKeyboard({ mode, text: 'tomoxxx' });
+  await keyboard.setSelection('tomo'.length);
+  await keyboard.typeKeys('r');
+
+  keyboard.editor.setText('tomor');
+  await keyboard.controller.handleEditorChange();
+
+  expect(keyboard.getCandidateTexts()).toContain('tomorrow');
+});
+
 test('does not correct a word whose start was already in the field', async () => {
   expect(await typeText('ieve ', { mode, text: 'we rec' })).toBe('we recieve ');
 });

@@ -119,3 +119,7 @@ test('returns the same state after an editor event that changes nothing', async 
 
   expect(keyboard.getState()).toBe(state);
 });
+
+test.each(['roman', 'urdu'])('completes an Urdu word of the field in %s mode', async (mode) => {
+  expect(await typeText('{backspace}{candidate1}', { mode, text: 'ہم پاکستا' })).toBe('ہم پاکستان ');
+});

@@ -1,27 +1,32 @@
 import { COMPOSER_BY_WORD_KIND } from './composers';
-import type { Suggestions } from './composers/types';
+import type { SuggestionRequest, Suggestions } from './composers/types';
 import { suggestVerbatimForms } from './composers/verbatim-suggestions';
-import { getTextBeforeCursor, insertHiddenSpace, type Composition } from './composition';
+import { createLiteralWord, getTextBeforeCursor, insertHiddenSpace, type Composition } from './composition';
 import {
   endsWithClauseSeparator,
   endsWithWordCharacter,
   getPreviousWords,
   needsCapital,
 } from './text-context';
-import { getLanguage, type TypingContext } from './typing-context';
+import { getLanguage, getLiteralWordKind, type TypingContext } from './typing-context';
 
 export const NO_SUGGESTIONS: Suggestions = { candidates: [] };
 
-/** Returns the candidates for the active word, or else for the next word. */
-export function getSuggestions(composition: Composition, context: TypingContext, limit: number): Suggestions {
+/** Returns the candidates for the word that ends at the cursor, or else for the next word. */
+export function getSuggestions(
+  composition: Composition,
+  context: TypingContext,
+  textAfterCursor: string,
+  limit: number,
+): Suggestions {
   if (!context.policy.allowsSuggestions) return NO_SUGGESTIONS;
   const { activeWord } = composition;
-  if (!activeWord) return predictNextWords(composition, context, limit);
-  const request = { composition, activeWord, context, limit };
-  const { kind } = activeWord.segment;
-  return kind === 'verbatimToken'
-    ? suggestVerbatimForms(request)
-    : COMPOSER_BY_WORD_KIND[kind].suggestWords(request);
+  const suggestions = activeWord
+    ? suggestActiveWord({ composition, activeWord, context, limit })
+    : suggestWithoutActiveWord(composition, context, limit);
+  // An edit cannot replace text after the cursor, so completing `hell|o` would give `hello o`.
+  const isInsideWord = suggestions.existingPrefixLength && endsWithWordCharacter(textAfterCursor);
+  return isInsideWord ? NO_SUGGESTIONS : suggestions;
 }
 
 export function shouldCapitalize(composition: Composition, { mode, policy, field }: TypingContext): boolean {
@@ -32,10 +37,32 @@ export function shouldCapitalize(composition: Composition, { mode, policy, field
   );
 }
 
-function predictNextWords(composition: Composition, context: TypingContext, limit: number): Suggestions {
+function suggestActiveWord(request: SuggestionRequest): Suggestions {
+  const { kind } = request.activeWord.segment;
+  return kind === 'verbatimToken'
+    ? suggestVerbatimForms(request)
+    : COMPOSER_BY_WORD_KIND[kind].suggestWords(request);
+}
+
+/** Letters before the cursor that the keyboard did not type get the completions of an empty active word. */
+function suggestWithoutActiveWord(
+  composition: Composition,
+  context: TypingContext,
+  limit: number,
+): Suggestions {
   const text = getTextBeforeCursor(insertHiddenSpace(composition));
-  // The cursor may be inside a word that the keyboard did not type.
-  if (endsWithWordCharacter(text)) return NO_SUGGESTIONS;
+  if (!endsWithWordCharacter(text)) return predictNextWords(composition, text, context, limit);
+  const activeWord = { segment: createLiteralWord(getLiteralWordKind(context), '') };
+  const suggestions = suggestActiveWord({ composition, activeWord, context, limit });
+  return suggestions.existingPrefixLength ? suggestions : NO_SUGGESTIONS;
+}
+
+function predictNextWords(
+  composition: Composition,
+  text: string,
+  context: TypingContext,
+  limit: number,
+): Suggestions {
   const engine = context.engines.loadLanguage(getLanguage(context));
   // The words that usually follow آپ, such as نے and کے, cannot start a clause.
   const previousWords = endsWithClauseSeparator(text) ? [] : getPreviousWords(text);

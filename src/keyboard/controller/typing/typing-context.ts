@@ -32,6 +32,11 @@ export function getLanguage({ mode, latinState }: Pick<TypingContext, 'mode' | '
   return mode === 'english' || latinState !== 'off' ? 'english' : 'urdu';
 }
 
+/** Returns the kind of a word that is inserted without conversion, such as a predicted one. */
+export function getLiteralWordKind(context: TypingContext): WordKind {
+  return getLanguage(context) === 'urdu' ? 'urduWord' : 'englishWord';
+}
+
 /** Returns the kind of word that a letter starts. */
 export function getNewWordKind(context: TypingContext): Exclude<WordKind, 'verbatimToken'> {
   if (getLanguage(context) === 'english') return 'englishWord';

@@ -1,4 +1,5 @@
 import type { Candidate } from '../../engine/types';
+import { memoizeLastCall } from '../memoize';
 import type { TextEditor } from '../text-editor';
 import { typeBackspace } from './commands/backspace';
 import { typeCharacter } from './commands/character';
@@ -23,7 +24,8 @@ type Transition = (composition: Composition, context: CommandContext) => Composi
 export class TypingSession {
   private readonly connection: EditorConnection;
   private previousCommandType: TypingCommand['type'] | null = null;
-  private suggestionCache: { composition: Composition; suggestions: Suggestions } | null = null;
+  /** `updateContext` passes a new context after every change of the learned data, which invalidates this. */
+  private readonly getCachedSuggestions = memoizeLastCall(getSuggestions);
 
   constructor(
     editor: TextEditor,
@@ -47,7 +49,8 @@ export class TypingSession {
   }
 
   getExpandedCandidates(): readonly Candidate[] {
-    return getSuggestions(this.connection.composition, this.context, EXPANDED_CANDIDATE_COUNT).candidates;
+    const { composition, textAfterCursor } = this.connection;
+    return getSuggestions(composition, this.context, textAfterCursor, EXPANDED_CANDIDATE_COUNT).candidates;
   }
 
   /** Call after a change of the mode, the settings, the learned data or the loaded languages. */
@@ -57,7 +60,6 @@ export class TypingSession {
       getLanguage(context) !== getLanguage(this.context) ||
       context.policy.allowsSuggestions !== this.context.policy.allowsSuggestions;
     this.context = context;
-    this.suggestionCache = null;
     if (changesComposer) await this.finishWord();
   }
 
@@ -151,7 +153,6 @@ export class TypingSession {
 
   private async forgetCandidate(text: string): Promise<void> {
     this.learner.forgetCandidate(text);
-    this.suggestionCache = null;
     await this.applyTransition((composition, context) => {
       const { segment, isReopened } = composition.activeWord ?? {};
       const needsConversion = segment?.kind === 'romanWord' && (!isReopened || segment.insertedText === text);
@@ -191,11 +192,7 @@ export class TypingSession {
     const isLoaded = this.context.engines.isLanguageLoaded(getLanguage(this.context));
     if (!isLoaded && this.previousCommandType === null) return NO_SUGGESTIONS;
 
-    const composition = this.connection.composition;
-    if (this.suggestionCache?.composition !== composition) {
-      const suggestions = getSuggestions(composition, this.context, VISIBLE_CANDIDATE_COUNT);
-      this.suggestionCache = { composition, suggestions };
-    }
-    return this.suggestionCache.suggestions;
+    const { composition, textAfterCursor } = this.connection;
+    return this.getCachedSuggestions(composition, this.context, textAfterCursor, VISIBLE_CANDIDATE_COUNT);
   }
 }

@@ -1,5 +1,6 @@
 import {
   appendSegments,
+  createLiteralWord,
   createSeparator,
   getTextBeforeCursor,
   insertHiddenSpace,
@@ -8,17 +9,18 @@ import {
   type WordSegment,
 } from '../composition';
 import { needsSpaceBeforeWord } from '../text-context';
-import { getLanguage } from '../typing-context';
+import { getLiteralWordKind } from '../typing-context';
 import type { CommandContext } from './command-context';
 
 const LEADING_SEPARATOR = /^[ .,?!;:)۔،؟؛]/;
 
-/** Replaces the active word with `text`, or inserts `text` as the next word. */
+/** Replaces the active word with `text`, completes the word before the cursor, or inserts the next word. */
 export function pickCandidate(composition: Composition, text: string, context: CommandContext): Composition {
   const activeSegment = composition.activeWord?.segment;
   if (activeSegment) return commitSegment(composition, applyCandidate(activeSegment, text, context), context);
-  const kind = getLanguage(context) === 'urdu' ? 'urduWord' : 'englishWord';
-  return commitSegment(addMissingSpace(composition), { kind, typedKeys: text, insertedText: text }, context);
+  const { existingPrefixLength } = context.getVisibleSuggestions();
+  const segment = createLiteralWord(getLiteralWordKind(context), text.slice(existingPrefixLength) || text);
+  return commitSegment(existingPrefixLength ? composition : addMissingSpace(composition), segment, context);
 }
 
 /** Commits the Roman buffer in Latin letters. */
