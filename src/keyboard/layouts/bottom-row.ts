@@ -1,7 +1,7 @@
 import type { KeyboardMode } from '@/persistence/settings-store';
 import type { EnterAction } from '../controller/input-field';
 import { createCharacterKey, createUrduPunctuationKey } from './character-keys';
-import { createIconKey, createPageKey, SPACE_KEY } from './function-keys';
+import { createIconKey, createLettersKey, createPageKey, SPACE_KEY } from './function-keys';
 import type { KeyDefinition, KeyRow, LayoutOptions } from './types';
 
 const NARROW_KEY_WIDTH = 1.08;
@@ -45,7 +45,7 @@ export function getBottomRow(options: LayoutOptions): KeyRow {
     ? [options.canChangeMode ? createModeKey(options) : createCommaKey(options), createShortcutKey(options)]
     : [createCommaKey(options), createPageKey('digits')];
   return [
-    createPageKey(isLetterPage ? 'symbols' : 'letters'),
+    isLetterPage ? createPageKey('symbols') : createLettersKey(options.mode),
     ...(options.needsNextKeyboardKey ? [NEXT_KEYBOARD_KEY] : []),
     ...leadingKeys.map(toNarrowKey),
     createSpaceKey(options),

@@ -19,7 +19,7 @@ const MARK_NAMES: Record<string, string | undefined> = {
   '\u0614': 'Takhallus',
 };
 
-const DOTTED_CIRCLE = '\u25CC';
+export const DOTTED_CIRCLE = '\u25CC';
 const BISMILLAH_LIGATURE = '\uFDFD';
 
 export function getCharacterName(text: string): string {

@@ -1,3 +1,4 @@
+import type { KeyboardMode } from '@/persistence/settings-store';
 import type { KeyboardIconName } from './icon-name';
 import type { KeyAction, KeyDefinition, KeyPage, KeyRow } from './types';
 
@@ -35,6 +36,11 @@ export function createPageKey(page: KeyPage): KeyDefinition {
   };
 }
 
+export function createLettersKey(mode: KeyboardMode): KeyDefinition {
+  const key = createPageKey('letters');
+  return mode === 'urdu' ? { ...key, label: { kind: 'title', text: 'ا ب پ' } } : key;
+}
+
 export const BACKSPACE_KEY = createIconKey('backspace', 'Backspace', { type: 'backspace' });
 
 export const SPACE_KEY: KeyDefinition = {
@@ -47,13 +53,15 @@ export const SPACE_KEY: KeyDefinition = {
 };
 
 /** The row below a panel. */
-export const PANEL_ROW = [createPageKey('letters'), SPACE_KEY, BACKSPACE_KEY];
+export function getPanelRow(mode: KeyboardMode): KeyRow {
+  return [createLettersKey(mode), SPACE_KEY, BACKSPACE_KEY];
+}
 
 /** Search and Recent are in this row so that each category tab above is wide enough for a thumb. */
-export function getEmojiPanelRow(isRecentSelected: boolean): KeyRow {
+export function getEmojiPanelRow(mode: KeyboardMode, isRecentSelected: boolean): KeyRow {
   const recentKey = createIconKey('recent', 'Recent', { type: 'showEmojiTab', tabId: 'recent' });
   return [
-    createPageKey('letters'),
+    createLettersKey(mode),
     isRecentSelected ? { ...recentKey, style: 'selected' } : recentKey,
     SPACE_KEY,
     createIconKey('search', 'Search emoji', { type: 'searchEmoji', query: '' }),

@@ -1,4 +1,5 @@
 import { createEnterKey, getBottomRow, usesUrduPunctuation } from './bottom-row';
+import { createLettersKey } from './function-keys';
 import { getLetterRows } from './letter-rows';
 import { getDigitRows, getMoreSymbolRows, getSymbolRows } from './symbol-rows';
 import type { KeyRow, LayoutOptions } from './types';
@@ -14,7 +15,10 @@ export function getKeyRows(options: LayoutOptions): KeyRow[] {
       return [...getMoreSymbolRows(), getBottomRow(options)];
     case 'digits': {
       const acceptsLetters = options.fieldType !== 'number' && options.fieldType !== 'numericPassword';
-      return getDigitRows(createEnterKey(options.enterAction), acceptsLetters);
+      return getDigitRows(
+        createEnterKey(options.enterAction),
+        acceptsLetters ? createLettersKey(options.mode) : null,
+      );
     }
   }
 }

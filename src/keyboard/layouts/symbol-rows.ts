@@ -32,7 +32,7 @@ export function getMoreSymbolRows(): KeyRow[] {
 }
 
 /** Returns all four rows of the number pad, which has what numbers, phone numbers, dates and times need. */
-export function getDigitRows(enterKey: KeyDefinition, hasLettersKey: boolean): KeyRow[] {
+export function getDigitRows(enterKey: KeyDefinition, lettersKey: KeyDefinition | null): KeyRow[] {
   const createDigitKeys = (digits: string): KeyRow =>
     [...digits].map((digit) => ({ ...createCharacterKey(digit), width: 'fill' }));
   const createSignKey = ([text, ...alternates]: string): KeyDefinition => ({
@@ -51,6 +51,6 @@ export function getDigitRows(enterKey: KeyDefinition, hasLettersKey: boolean): K
     [createSignKey('+()'), ...createDigitKeys('123'), createSignKey('-')],
     [createSignKey('/:'), ...createDigitKeys('456'), spaceKey],
     [createSignKey('*%'), ...createDigitKeys('789'), BACKSPACE_KEY],
-    [hasLettersKey ? createPageKey('letters') : createSignKey('#'), ...createDigitKeys(',0.'), enterKey],
+    [lettersKey ?? createSignKey('#'), ...createDigitKeys(',0.'), enterKey],
   ];
 }

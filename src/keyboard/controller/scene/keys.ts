@@ -1,3 +1,4 @@
+import { DOTTED_CIRCLE } from '../../layouts/character-keys';
 import { getBounds, type Frame } from '../../layouts/frame';
 import { positionKeys, type PositionedKey } from '../../layouts/geometry';
 import type { KeyDefinition, KeyLabel, KeyRow } from '../../layouts/types';
@@ -12,8 +13,9 @@ export const KEY_FONT_SIZE = 22;
 
 const HINT_SIZE = 14;
 const ARABIC_SCRIPT = /[\u0600-\u06FF\uFB50-\uFDFF]/;
-/** Naskh punctuation is small, and the ligatures ﷺ and ﷻ are several letters wide. */
+/** By a label's first character. Naskh punctuation and marks are small, and ﷺ and ﷻ are several letters wide. */
 const NASKH_SCALES: Record<string, number | undefined> = {
+  [DOTTED_CIRCLE]: 1.45,
   '۔': 1.3,
   '،': 1.4,
   '؛': 1.3,
@@ -31,7 +33,7 @@ export function createCharacterText(text: string, frame: Frame, fontSize: number
   if (ARABIC_SCRIPT.test(text)) {
     return createText(text, frame, {
       font: 'naskh',
-      fontSize: fontSize * (NASKH_SCALES[text] ?? 1),
+      fontSize: fontSize * (NASKH_SCALES[text[0]] ?? 1),
       color,
     });
   }

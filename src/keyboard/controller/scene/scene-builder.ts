@@ -2,7 +2,7 @@ import type { Settings } from '@/persistence/settings-store';
 import { memoizeRecent } from '../../engine/memoize';
 import { getKeyRows } from '../../layouts';
 import type { Frame } from '../../layouts/frame';
-import { getEmojiPanelRow, PANEL_ROW } from '../../layouts/function-keys';
+import { getEmojiPanelRow, getPanelRow } from '../../layouts/function-keys';
 import { getKeyboardGeometry } from '../../layouts/geometry';
 import type { KeyRow, LayoutOptions } from '../../layouts/types';
 import { isControl, type Control, type Popup, type SceneElement } from '../control';
@@ -147,10 +147,10 @@ function getVisibleKeyRows(
     case 'emojiSearch':
       return getKeyRows(layout);
     case 'emoji':
-      return [getEmojiPanelRow(isRecentEmojiSelected)];
+      return [getEmojiPanelRow(layout.mode, isRecentEmojiSelected)];
     case 'messages':
     case 'moreCandidates':
-      return [PANEL_ROW];
+      return [getPanelRow(layout.mode)];
     case 'forgetCandidate':
     case 'appOnlyFeature':
     case 'voice':
