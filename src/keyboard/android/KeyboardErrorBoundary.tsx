@@ -20,9 +20,14 @@ export class KeyboardErrorBoundary extends Component<KeyboardErrorBoundaryProps,
         <Text role="heading" className="text-center text-body font-bold text-white">
           Takhti ran into a problem
         </Text>
-        <View className="flex-row flex-wrap justify-center gap-3">
-          <Button title="Try again" variant="secondary" onPress={() => this.setState({ hasError: false })} />
-          <Button title="Switch keyboard" onPress={this.props.onSwitchKeyboard} />
+        <View className="w-full max-w-sm flex-row flex-wrap gap-3">
+          <Button
+            className="grow"
+            title="Try again"
+            variant="secondary"
+            onPress={() => this.setState({ hasError: false })}
+          />
+          <Button className="grow" title="Switch keyboard" onPress={this.props.onSwitchKeyboard} />
         </View>
       </View>
     );
