@@ -10,11 +10,14 @@ from django.utils.html import strip_tags
 from news.dates import parse_date
 from news.links import normalize_link
 from news.models import MAX_TITLE_LENGTH
+from news.xml_repair import repair_xml
 
-NON_TEXT_ELEMENTS = re.compile(r"<br\s*/?>|<(script|style)\b[^<]*</\1>", re.IGNORECASE)
+NON_TEXT_ELEMENTS = re.compile(r"<br\s*/?>|</(?:p|div)>|<(script|style)\b[^<]*</\1>", re.IGNORECASE)
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\ufeff]")
 # CDATA keeps the escaping that a publisher's software applied, once or twice.
 ESCAPED_AMPERSAND = re.compile(r"&(amp;|#0*38;)+")
+# The semicolon is required, because `html.unescape` alone reads "&notes" as "¬es".
+CHARACTER_REFERENCE = re.compile(r"&#?\w+;")
 
 
 class FeedError(Exception):
@@ -34,7 +37,7 @@ def parse_feed(document: bytes, *, base_url: str) -> list[Story]:
     # every title as Windows-1252.
     text = document.decode("utf-8", errors="replace")
     feed = feedparser.parse(
-        BytesIO(text.encode()),
+        BytesIO(repair_xml(text).encode()),
         # This charset overrides the XML declaration: some UTF-8 feeds declare ISO-8859-1.
         response_headers={
             "content-type": "application/xml; charset=utf-8",
@@ -60,10 +63,15 @@ def _parse_entry(entry: feedparser.FeedParserDict) -> Story | None:
         return None
     if len(title) > MAX_TITLE_LENGTH:
         title = title[: MAX_TITLE_LENGTH - 1] + "…"
-    return Story(title, link, parse_date(entry.get("published") or entry.get("updated", "")))
+    return Story(title, link, _read_date(entry))
+
+
+def _read_date(entry: feedparser.FeedParserDict) -> datetime | None:
+    dates = (parse_date(entry[name]) for name in ("published", "updated") if name in entry)
+    return next(filter(None, dates), None)
 
 
 def _convert_to_plain_text(markup: str) -> str:
-    escaped_text = strip_tags(NON_TEXT_ELEMENTS.sub(" ", markup))
-    text = html.unescape(ESCAPED_AMPERSAND.sub("&", escaped_text))
+    escaped_text = ESCAPED_AMPERSAND.sub("&", strip_tags(NON_TEXT_ELEMENTS.sub(" ", markup)))
+    text = CHARACTER_REFERENCE.sub(lambda reference: html.unescape(reference[0]), escaped_text)
     return " ".join(CONTROL_CHARACTERS.sub(" ", text).split())

@@ -24,6 +24,9 @@ from news.tests.support import PUBLISHED_AT
         "2025-01-05 13:00:00",
         "Sun, 2025-01-05 13:00",
         "05/01/2025 13:00",
+        "Sun, 05/01/2025 - 13:00",
+        "Sun, 01/05/2025 - 13:00",
+        "Mon, 05/01/2025 - 13:00",
         "۲۰۲۵-۰۱-۰۵ ۱۳:۰۰",
     ],
 )
@@ -33,7 +36,16 @@ def test_reads_the_same_instant_from_each_spelling(text):
 
 @pytest.mark.parametrize(
     "text",
-    ["", "آج", "13:00", "0000-00-00 00:00:00", "Thu, 01 Jan 1970 00:00:00 +0000", "9" * 30],
+    [
+        "",
+        "آج",
+        "13:00",
+        "0000-00-00 00:00:00",
+        "Thu, 01 Jan 1970 00:00:00 +0000",
+        "Mon, 30 Nov -0001 00:00:00 +0000",
+        "Sun, 05 Jan 2025 13:00:00 AEST",
+        "9" * 30,
+    ],
 )
 def test_treats_an_unusable_date_as_missing(text):
     assert parse_date(text) is None

@@ -24,6 +24,10 @@ EQUIVALENT_DOCUMENTS = {
     "wrong-declaration": build_rss(build_item(), declared_encoding="ISO-8859-1").encode(),
     "invalid-byte": RSS.encode().replace(b"</item>", b"<description>\xd8</description></item>"),
     "character-references": RSS.encode("ascii", "xmlcharrefreplace"),
+    "surrogate-references-in-summary": RSS.replace(
+        "</item>", "<description>&#55357;&#56832; &#55357;</description></item>"
+    ).encode(),
+    "unusable-first-date": ATOM.replace("<updated>", "<published>آج</published><updated>").encode(),
     "cdata": build_rss(build_item(f"<![CDATA[ {TITLE} ]]>", f"<![CDATA[ {LINK} ]]>")).encode(),
     "relative-link": build_rss(build_item(link="/story")).encode(),
     "truncated": RSS.replace("</channel>\n</rss>", "<item><title>ادھور").encode(),
@@ -45,12 +49,16 @@ def test_reads_the_same_story_from_each_variant(variant):
         ("<![CDATA[<b>اہم</b> خبر]]>", "اہم خبر"),
         ("&lt;b&gt;اہم&lt;/b&gt; خبر", "اہم خبر"),
         ("<![CDATA[اہم<br>خبر]]>", "اہم خبر"),
+        ("<![CDATA[<p>اہم</p><p>خبر</p>]]>", "اہم خبر"),
+        ("&lt;![CDATA[اہم خبر]]&gt;", "اہم خبر"),
         ("<![CDATA[اہم<script>alert(1)</script> خبر]]>", "اہم خبر"),
         ("<![CDATA[&#8217;اہم&#8216;&nbsp;خبر]]>", "’اہم‘ خبر"),
         ("&amp;quot;اہم&amp;quot; خبر", '"اہم" خبر'),
         ("<![CDATA[&amp;quot;اہم&amp;quot; خبر]]>", '"اہم" خبر'),
         ("سوال &amp; جواب", "سوال & جواب"),
         ("سوال & جواب", "سوال & جواب"),
+        ("S&P کی رپورٹ", "S&P کی رپورٹ"),
+        ("<![CDATA[Q&notes]]>", "Q&notes"),
         ("درجہ حرارت &lt; 5", "درجہ حرارت < 5"),
         ("\n  اہم\n\tخبر\x00 ", "اہم خبر"),
         ("خوش\u200cخبری", "خوش\u200cخبری"),
@@ -60,6 +68,28 @@ def test_converts_a_title_to_plain_text(markup, expected_title):
     [story] = parse_items(build_item(title=markup))
 
     assert story.title == expected_title
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        "&#55357;&#56832;",
+        "&#xD83D;&#xde00;",
+        "&amp;#55357;&amp;#56832;",
+        "<![CDATA[&#55357;&#56832;]]>",
+    ],
+)
+def test_reads_references_to_a_surrogate_pair_as_one_character(markup):
+    [story] = parse_items(build_item(title=markup))
+
+    assert story.title == "😀"
+
+
+@pytest.mark.parametrize("reference", ["&#55357;", "&#56832;", "&#x110000;", "&#99999999999999;"])
+def test_removes_a_reference_that_is_not_a_character(reference):
+    [story] = parse_items(build_item(title=f"اہم {reference}خبر"))
+
+    assert story.title == "اہم خبر"
 
 
 def test_truncates_a_title_that_exceeds_the_column():
@@ -105,3 +135,16 @@ def test_keeps_every_query_parameter_of_a_cdata_link(ampersand):
     [story] = parse_items(build_item(link=f"<![CDATA[{LINK}?type=news{ampersand}p=5]]>"))
 
     assert story.link == f"{LINK}?type=news&p=5"
+
+
+def test_keeps_an_unescaped_query_parameter_that_is_named_like_an_entity():
+    [story] = parse_items(build_item(link=f"{LINK}?p=5&copy=1"))
+
+    assert story.link == f"{LINK}?p=5&copy=1"
+
+
+@pytest.mark.filterwarnings("error")
+def test_reads_an_entry_with_an_empty_date_as_undated():
+    [story] = parse_items(build_item(date=" "))
+
+    assert story.published_at is None
