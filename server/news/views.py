@@ -1,3 +1,4 @@
+from django.db.models import F
 from django.http import JsonResponse
 from django.utils.cache import patch_cache_control, set_response_etag
 from django.utils.decorators import method_decorator
@@ -30,13 +31,11 @@ class NewsView(APIView):
 
         items = NewsItem.objects.filter(category=query.validated_data["category"])
         newest_items = items.order_by("-published_at", "id")[:MAX_ITEM_COUNT]
+        # Building models and serializing them takes three times as long as reading these values.
+        rows = newest_items.values("title", "link", "source", publishedAt=F("published_at"))
 
         # A REST framework Response would be cached with its Python data, which slows every hit.
-        response = JsonResponse(
-            NewsItemSerializer(newest_items, many=True).data,
-            safe=False,
-            json_dumps_params={"ensure_ascii": False},
-        )
+        response = JsonResponse(list(rows), safe=False, json_dumps_params={"ensure_ascii": False})
         patch_cache_control(response, public=True)
         # Django pads gzip output randomly, so the ETag must come from the uncompressed body.
         set_response_etag(response)
