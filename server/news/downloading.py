@@ -20,7 +20,8 @@ class Download:
 async def download_feed(url: str, *, etag: str, last_modified: str) -> Download | None:
     """Return the feed at `url`, or `None` if it has not changed since the given validators."""
     validators = {"If-None-Match": etag, "If-Modified-Since": last_modified}
-    headers = {name: value for name, value in validators.items() if value}
+    # httpx reads any header value but sends only ASCII ones.
+    headers = {name: value for name, value in validators.items() if value and value.isascii()}
     timeout_seconds = settings.NEWS_FEED_TIMEOUT_SECONDS
     try:
         async with (

@@ -107,6 +107,15 @@ def test_sends_the_validators_of_the_previous_response(add_feed):
     assert requests[1].headers["If-Modified-Since"] == last_modified
 
 
+def test_fetches_again_after_a_validator_that_is_not_ascii(add_feed):
+    add_feed(build_feed_response(headers={"Last-Modified": "mié, 08 ene 2025 08:00:00 GMT"}))
+
+    fetch_news()
+    fetch_news()
+
+    assert FeedState.objects.get().error == ""
+
+
 def test_does_not_send_the_validators_of_a_malformed_response(add_feed):
     requests = add_feed(FakeResponse(b"<html></html>", headers={"ETag": '"1"'}))
 
