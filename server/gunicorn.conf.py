@@ -7,3 +7,5 @@ worker_class = "gthread"
 threads = 8
 # Longer than a proxy's usual idle timeout of 60 seconds, so the proxy closes connections first.
 keepalive = 75
+# The default socket is one path in the home directory, which every instance would share.
+control_socket_disable = True

@@ -1,5 +1,6 @@
 """Development settings: every outside service is replaced by a fake on this machine."""
 
+import os
 from datetime import timedelta
 
 from corsheaders.defaults import default_headers
@@ -8,6 +9,9 @@ from config.settings.base import *
 from dev.databases import DEFAULT_DATABASE_URL
 from dev.fake_easypaisa import build_merchant_settings
 from dev.fake_feeds import build_feed_settings
+
+# Hides runserver's banner about production use.
+os.environ.setdefault("DJANGO_RUNSERVER_HIDE_WARNING", "true")
 
 # DEBUG stays off, so errors have their production JSON shape.
 SECRET_KEY = "development-only"

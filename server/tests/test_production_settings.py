@@ -10,15 +10,25 @@ from tests.support import run_manage_command
 PRODUCTION_PACKAGES = ["config", "core", "news", "payments", "translation"]
 
 
-def run_deployment_check(**overrides):
-    environment = {
+def build_environment(**overrides):
+    return {
         "DJANGO_SETTINGS_MODULE": "config.settings.production",
         "SECRET_KEY": secrets.token_urlsafe(50),
         "ALLOWED_HOSTS": "api.example.com",
         "DATABASE_URL": settings.DATABASE_URL,
         **overrides,
     }
+
+
+def run_deployment_check(**overrides):
+    environment = build_environment(**overrides)
     return run_manage_command("check", "--deploy", "--fail-level=WARNING", **environment)
+
+
+def read_setting(expression, **overrides):
+    script = f"from django.conf import settings; print(settings.{expression}, end='')"
+    environment = build_environment(**overrides)
+    return run_manage_command("shell", "--no-imports", "--command", script, **environment).stdout
 
 
 def test_production_settings_pass_the_deployment_check():
@@ -32,6 +42,7 @@ def test_production_settings_pass_the_deployment_check():
     [
         ("SECRET_KEY", "", "SECRET_KEY must not be empty"),
         ("RATE_LIMIT_TRANSLATION", "5/week", "'5/week' must be N/minute"),
+        ("REMOVE_ADS_PRICE_PKR", "0", "REMOVE_ADS_PRICE_PKR must be at least 1"),
         ("NEWS_FEEDS", '[{"source": "Example"}]', "NEWS_FEEDS entry"),
     ],
 )
@@ -40,6 +51,18 @@ def test_deployment_check_names_an_invalid_setting(name, value, expected_message
 
     assert result.returncode == 1
     assert expected_message in result.stderr
+
+
+@pytest.mark.parametrize(
+    ("name", "expression"),
+    [("SECRET_KEY", "SECRET_KEY"), ("EASYPAISA_PASSWORD", "EASYPAISA_MERCHANT['password']")],
+)
+def test_keeps_a_secret_that_starts_with_a_dollar_sign(name, expression):
+    assert read_setting(expression, **{name: "$ecret"}) == "$ecret"
+
+
+def test_ignores_spaces_between_allowed_hosts():
+    assert read_setting("ALLOWED_HOSTS[1]", ALLOWED_HOSTS="a.example, b.example") == "b.example"
 
 
 def test_production_code_does_not_refer_to_the_dev_package():

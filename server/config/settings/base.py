@@ -89,7 +89,12 @@ LOGGING: dict[str, Any] = {
     "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": []}, "payments": {"level": "INFO"}},
+    "loggers": {
+        "django": {"handlers": []},
+        # A 4xx response is routine, and its path can hold a receipt code.
+        "django.request": {"level": "ERROR"},
+        "payments": {"level": "INFO"},
+    },
 }
 
 # Limits per client address are high because a mobile carrier puts many phones behind one address.

@@ -1,5 +1,7 @@
 """The default settings: read from the environment, then from server/.env."""
 
+import os
+
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.base import *
@@ -7,12 +9,18 @@ from news.default_feeds import DEFAULT_FEEDS
 
 env.read_env(BASE_DIRECTORY / ".env")
 
-SECRET_KEY = env.str("SECRET_KEY")
+
+def read_secret(name: str) -> str:
+    """Bypass `env.str`, which reads a value that starts with "$" as another variable's name."""
+    return os.environ.get(name, "")
+
+
+SECRET_KEY = read_secret("SECRET_KEY")
 # Django rejects an empty key only when it is first used, which /health never does.
 if not SECRET_KEY:
     raise ImproperlyConfigured("SECRET_KEY must not be empty.")
 
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+ALLOWED_HOSTS = [host.strip() for host in env.list("ALLOWED_HOSTS")]
 DATABASES = {"default": build_database_settings(env.str("DATABASE_URL"))}
 
 REST_FRAMEWORK["NUM_PROXIES"] = env.int("NUM_PROXIES", default=0)
@@ -40,13 +48,16 @@ TRANSLATION_MAX_CONCURRENCY = env.int(
 )
 
 REMOVE_ADS_PRICE_PKR = env.int("REMOVE_ADS_PRICE_PKR", default=REMOVE_ADS_PRICE_PKR)
+if REMOVE_ADS_PRICE_PKR < 1:
+    raise ImproperlyConfigured("REMOVE_ADS_PRICE_PKR must be at least 1.")
+
 EASYPAISA_ENABLED = env.bool("EASYPAISA_ENABLED", default=EASYPAISA_ENABLED)
 EASYPAISA_MERCHANT = {
     "base_url": env.str(
         "EASYPAISA_BASE_URL", default="https://easypay.easypaisa.com.pk/easypay-service/rest/v4/"
     ),
     "username": env.str("EASYPAISA_USERNAME", default=""),
-    "password": env.str("EASYPAISA_PASSWORD", default=""),
+    "password": read_secret("EASYPAISA_PASSWORD"),
     "store_id": env.str("EASYPAISA_STORE_ID", default=""),
     "account_number": env.str("EASYPAISA_ACCOUNT_NUMBER", default=""),
     "email_address": env.str("EASYPAISA_EMAIL_ADDRESS", default=""),

@@ -196,6 +196,15 @@ def test_limits_status_requests(client, settings, path):
     assert get_error(response) == (429, "rate_limited")
 
 
+def test_rate_limited_status_request_does_not_log_the_ref(settings, caplog):
+    ref = create_payment()
+    settings.RATE_LIMITS = {"payment_status": ["0/minute"]}
+
+    get_result(ref)
+
+    assert ref not in caplog.text
+
+
 def test_rate_limited_response_says_when_to_retry(client, settings):
     settings.RATE_LIMITS = {"payment_status": ["0/minute"]}
 
