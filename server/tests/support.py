@@ -21,6 +21,10 @@ def run_manage_command(*arguments, **environment):
     )
 
 
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
 def build_failing_query(error):
     def execute_query(*args):
         raise error

@@ -6,7 +6,11 @@ from django.core.wsgi import get_wsgi_application
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from schemathesis.checks import not_a_server_error
-from schemathesis.specs.openapi.checks import content_type_conformance, response_schema_conformance
+from schemathesis.specs.openapi.checks import (
+    content_type_conformance,
+    response_schema_conformance,
+    status_code_conformance,
+)
 
 from news.tests.support import create_news_items
 
@@ -42,5 +46,10 @@ def test_generated_requests_get_documented_responses_and_no_server_error(case):
         base_url="http://testserver",
         # Schemathesis's WSGI transport does not decompress responses.
         headers={"Accept-Encoding": "identity"},
-        checks=[not_a_server_error, content_type_conformance, response_schema_conformance],
+        checks=[
+            not_a_server_error,
+            status_code_conformance,
+            content_type_conformance,
+            response_schema_conformance,
+        ],
     )

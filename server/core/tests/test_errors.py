@@ -1,7 +1,7 @@
 import pytest
 from django.db import OperationalError, connection
 
-from tests.support import build_failing_query
+from tests.support import build_failing_query, get_error
 
 
 def post_raw_body(client, body, content_type="application/json"):
@@ -16,7 +16,7 @@ def test_database_outage_is_reported_as_unavailable(client):
     with connection.execute_wrapper(build_failing_query(OperationalError())):
         response = client.get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+    assert get_error(response) == (503, "unavailable")
 
 
 def test_unexpected_exception_is_reported_without_its_message(client):
@@ -33,19 +33,19 @@ def test_unexpected_exception_is_reported_without_its_message(client):
 def test_unknown_path_is_not_found_and_not_redirected(client, path):
     response = client.get(path)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 def test_unsupported_method_has_the_error_shape(client):
     response = client.delete("/news")
 
-    assert (response.status_code, response.json()["code"]) == (405, "invalid_request")
+    assert get_error(response) == (405, "invalid_request")
 
 
 def test_disallowed_host_has_the_error_shape(client):
     response = client.get("/health", headers={"Host": "other.example.com"})
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
+    assert get_error(response) == (400, "invalid_request")
 
 
 @pytest.mark.parametrize(
@@ -55,26 +55,26 @@ def test_disallowed_host_has_the_error_shape(client):
 def test_malformed_body_is_an_invalid_request(client, body):
     response = post_raw_body(client, body)
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
+    assert get_error(response) == (400, "invalid_request")
 
 
 @pytest.mark.parametrize("charset", ["unknown", "hex", "zlib", "rot13"])
 def test_charset_that_is_not_a_text_encoding_is_an_invalid_request(client, charset):
     response = post_raw_body(client, b"{}", f"application/json; charset={charset}")
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
+    assert get_error(response) == (400, "invalid_request")
 
 
 def test_unpaired_surrogate_is_an_invalid_request(client):
     response = post_raw_body(client, rb'{"from": "\ud83d"}')
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
+    assert get_error(response) == (400, "invalid_request")
 
 
 def test_oversized_body_is_refused(client, settings):
     response = post_raw_body(client, b" " * (settings.DATA_UPLOAD_MAX_MEMORY_SIZE + 1))
 
-    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+    assert get_error(response) == (413, "request_too_large")
 
 
 def test_cross_origin_requests_are_not_allowed(client):

@@ -5,10 +5,7 @@ from django.utils import timezone
 
 from dev.fake_easypaisa import build_merchant_settings
 from payments import tasks
-from payments.tests.support import (
-    delete_queued_jobs,
-    run_queued_jobs,
-)
+from payments.tests.support import delete_queued_jobs, run_queued_jobs
 
 
 @pytest.fixture(autouse=True)

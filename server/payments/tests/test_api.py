@@ -5,6 +5,7 @@ from django.db import OperationalError, connection
 from procrastinate.contrib.django.models import ProcrastinateJob
 
 from config.settings.base import RATE_LIMITS
+from dev.fake_easypaisa import MERCHANT
 from payments.models import Payment
 from payments.tests.support import (
     ACCOUNT,
@@ -14,17 +15,17 @@ from payments.tests.support import (
     post_payment,
     run_queued_jobs,
 )
-from tests.support import build_failing_query
+from tests.support import build_failing_query, get_error
 
 UUID_KEY = "8f14e45f-ceea-467f-9a36-dedd4bea2543"
+UNAVAILABLE_SETTINGS = [
+    ("EASYPAISA_ENABLED", False),
+    ("EASYPAISA_MERCHANT", {**MERCHANT, "password": ""}),
+]
 
 
 def find_payment(client, idempotency_key):
     return client.get("/pay/easypaisa", headers={"Idempotency-Key": idempotency_key})
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_price_comes_from_the_settings(client, settings):
@@ -155,17 +156,17 @@ def test_lookup_is_never_cached(client):
     assert "no-store" in find_payment(client, UUID_KEY).headers["Cache-Control"]
 
 
-def test_is_unavailable_without_complete_credentials(client, settings):
-    settings.EASYPAISA_MERCHANT = {**settings.EASYPAISA_MERCHANT, "password": ""}
+@pytest.mark.parametrize(("name", "value"), UNAVAILABLE_SETTINGS)
+def test_price_reports_that_easypaisa_is_unavailable(client, settings, name, value):
+    setattr(settings, name, value)
 
     assert client.get("/pay/price").json()["easypaisaAvailable"] is False
-    assert get_error(post_payment()) == (503, "unavailable")
 
 
-def test_is_unavailable_when_switched_off(client, settings):
-    settings.EASYPAISA_ENABLED = False
+@pytest.mark.parametrize(("name", "value"), UNAVAILABLE_SETTINGS)
+def test_refuses_a_payment_while_easypaisa_is_unavailable(settings, name, value):
+    setattr(settings, name, value)
 
-    assert client.get("/pay/price").json()["easypaisaAvailable"] is False
     assert get_error(post_payment()) == (503, "unavailable")
 
 

@@ -57,7 +57,8 @@ def test_reports_the_provider_outcome(fake_easypaisa, outcome, expected_result):
     assert get_result(process_payment()) == expected_result
 
 
-def test_sends_requests_in_the_provider_format(replace_provider):
+@pytest.fixture
+def provider_requests(replace_provider):
     requests = []
 
     def record_request(request):
@@ -65,11 +66,20 @@ def test_sends_requests_in_the_provider_format(replace_provider):
         return build_reply("0000")
 
     replace_provider(record_request)
+    return requests
 
+
+def test_sends_base64_credentials_without_a_scheme(provider_requests):
+    process_payment()
+
+    credentials = {request.headers["Credentials"] for request in provider_requests}
+    assert credentials == {"ZmFrZS1tZXJjaGFudDpmYWtlLXBhc3N3b3Jk"}
+
+
+def test_sends_the_initiation_in_the_provider_format(provider_requests):
     ref = process_payment()
 
-    initiation, inquiry = requests
-    assert initiation.headers["Credentials"] == "ZmFrZS1tZXJjaGFudDpmYWtlLXBhc3N3b3Jk"
+    initiation, _ = provider_requests
     assert json.loads(initiation.body) == {
         "orderId": ref,
         "storeId": "12345",
@@ -78,6 +88,12 @@ def test_sends_requests_in_the_provider_format(replace_provider):
         "mobileAccountNo": ACCOUNT,
         "emailAddress": "payments@example.com",
     }
+
+
+def test_sends_the_inquiry_in_the_provider_format(provider_requests):
+    ref = process_payment()
+
+    _, inquiry = provider_requests
     assert json.loads(inquiry.body) == {
         "orderId": ref,
         "storeId": "12345",

@@ -5,6 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from dev.fake_translator import FIXED_TRANSLATION
+from tests.support import get_error
 from translation.services import get_translation_service
 from translation.tests.support import URDU_TEXT, post_translation
 
@@ -60,7 +61,7 @@ def test_refuses_a_request_while_too_many_are_in_progress(fake_translator, setti
         response = post_translation()
         released.set()
 
-    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+    assert get_error(response) == (503, "unavailable")
 
 
 def test_failed_translation_does_not_count_as_in_progress(fake_translator, settings):

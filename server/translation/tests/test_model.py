@@ -4,7 +4,7 @@ import pytest
 from django.core.management import CommandError, call_command
 
 from dev.fake_model_archive import ModelShape, write_fake_model_archive
-from tests.support import run_concurrently
+from tests.support import get_error, run_concurrently
 from translation.services import get_translation_service
 from translation.tests.support import post_translation
 
@@ -62,7 +62,7 @@ def test_concurrent_first_requests_load_one_model():
 def test_is_unavailable_without_a_model():
     response = post_translation()
 
-    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+    assert get_error(response) == (503, "unavailable")
 
 
 @pytest.mark.parametrize("file_name", ["model.bin", "source.spm"])
