@@ -1,9 +1,9 @@
 import type { AxiosInstance } from 'axios';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { components, paths } from './schema';
 
 export type NewsCategory = paths['/news']['get']['parameters']['query']['category'];
-export type Headline = components['schemas']['NewsItem'];
+type Headline = components['schemas']['NewsItem'];
 
 const headlinesSchema: z.ZodType<Headline[]> = z.array(
   z.object({

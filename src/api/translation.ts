@@ -1,5 +1,5 @@
 import type { AxiosInstance } from 'axios';
-import { z } from 'zod';
+import * as z from 'zod';
 import { splitText } from '@/voice/split-text';
 import type { components } from './schema';
 

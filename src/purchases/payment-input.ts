@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const ARABIC_ZERO = 0x0660;
 const URDU_ZERO = 0x06f0;
