@@ -16,9 +16,9 @@ function queryBanner() {
 test('opens the feature that a bundled banner advertises', async () => {
   const app = await renderApp('/', services);
 
-  await pressButton('Ad: Your name, your spelling');
+  await pressButton('Ad: Say it often? Save it');
 
-  expect(app.getPathname()).toBe('/learned-words/add');
+  expect(app.getPathname()).toBe('/message/edit');
 });
 
 test('renders nothing until the banner has loaded', async () => {

@@ -2,11 +2,11 @@ import type { AdService, Banner } from './types';
 
 const HOUSE_BANNERS: Banner[] = [
   {
-    title: 'Your name, your spelling',
-    description: 'Teach Takhti a new word',
-    icon: 'school-outline',
+    title: 'Say it often? Save it',
+    description: 'Write your own quick message',
+    icon: 'chatbubbles-outline',
     color: 'success',
-    route: '/learned-words/add',
+    route: '/message/edit',
   },
   {
     title: 'Poetry on your pictures',
