@@ -4,6 +4,9 @@ import type { KeyAction, KeyDefinition, KeyPage, KeyRow } from './types';
 
 const WIDE_KEY_WIDTH = 1.5;
 
+/** The zero-width non-joiner keeps the letters separate; spaces would overflow the key at 320 dp. */
+const URDU_LETTERS_LABEL = 'اب\u200Cپ';
+
 const PAGE_LABELS: Record<KeyPage, { text: string; accessibilityLabel: string }> = {
   letters: { text: 'ABC', accessibilityLabel: 'Letters' },
   symbols: { text: '?123', accessibilityLabel: 'Symbols' },
@@ -38,7 +41,7 @@ export function createPageKey(page: KeyPage): KeyDefinition {
 
 export function createLettersKey(mode: KeyboardMode): KeyDefinition {
   const key = createPageKey('letters');
-  return mode === 'urdu' ? { ...key, label: { kind: 'title', text: 'ا ب پ' } } : key;
+  return mode === 'urdu' ? { ...key, label: { kind: 'title', text: URDU_LETTERS_LABEL } } : key;
 }
 
 export const BACKSPACE_KEY = createIconKey('backspace', 'Backspace', { type: 'backspace' });

@@ -76,5 +76,5 @@ test.each(PAGES)('leaves no point of the %s page without a key', (page) => {
 test.each(['symbols', 'digits'])('labels the letters key of the %s page in Urdu in Urdu mode', (page) => {
   const [lettersKey] = getRows({ page, mode: 'urdu' }).at(-1);
 
-  expect(lettersKey.label.text).toBe('ا ب پ');
+  expect(lettersKey.label.text).toBe('اب\u200Cپ');
 });

@@ -90,8 +90,8 @@ function getUrduRows(isShifted: boolean): KeyRow[] {
       return {
         ...createCharacterKey(text, [secondText, ...others, ...digits]),
         action: { type: 'character', text: letter, shiftedText: shifted },
-        // A mark is illegible at the size of a hint.
-        hint: isCombiningMark(secondText) ? undefined : secondText,
+        // A mark is illegible at the size of a hint, and as a label it would overlap the hint.
+        hint: isCombiningMark(shifted) ? undefined : secondText,
       };
     }),
   );
