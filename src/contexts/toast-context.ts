@@ -8,6 +8,12 @@ export type ToastOptions = {
 
 export type ShowToast = (options: ToastOptions) => void;
 
+/** For a form whose write to storage threw. */
+export const SAVE_FAILED_TOAST: ToastOptions = {
+  message: 'Couldn’t save. Free some space and try again.',
+  tone: 'danger',
+};
+
 export const ToastContext = createContext<ShowToast | null>(null);
 
 export function useToast(): ShowToast {

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '@tests/support/render-app';
 import { AccessibilityInfo } from 'react-native';
+import { USER_WORD_STORE } from '@/persistence/user-word-store';
+import { createTestServices, pressButton, renderApp } from '@tests/support/render-app';
+import { throwStorageError } from '@tests/support/storage-error';
 
-async function fillForm(roman, urdu) {
-  await renderApp('/learned-words');
+async function fillForm(roman, urdu, services = createTestServices()) {
+  await renderApp('/learned-words', services);
   await pressButton('Add word');
   await fireEvent.changeText(screen.getByLabelText('When I type'), roman);
   await fireEvent.changeText(screen.getByLabelText('Takhti writes'), urdu);
@@ -37,6 +39,17 @@ test('announces an error to a screen reader', async () => {
   await pressButton('Save');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter how you spell it in Roman.');
+});
+
+test('keeps the form when the storage fails', async () => {
+  const services = createTestServices();
+  jest.spyOn(services.stores.getStore(USER_WORD_STORE), 'learnWord').mockImplementation(throwStorageError);
+  await fillForm('ali', 'علی', services);
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Takhti writes')).toHaveDisplayValue('علی');
 });
 
 test('asks before leaving with unsaved text', async () => {

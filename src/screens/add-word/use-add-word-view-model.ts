@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { useToast } from '@/contexts/toast-context';
+import { SAVE_FAILED_TOAST, useToast } from '@/contexts/toast-context';
 import { useDiscardConfirmation, type DiscardConfirmation } from '@/hooks/use-discard-confirmation';
 import { useStore } from '@/hooks/use-store';
 import { USER_WORD_STORE } from '@/persistence/user-word-store';
@@ -28,7 +28,12 @@ export function useAddWordViewModel(): AddWordViewModel {
   function handleSave(): void {
     setIsSubmitted(true);
     if (!validation.success) return;
-    userWordStore.learnWord(validation.data.roman, validation.data.urdu);
+    try {
+      userWordStore.learnWord(validation.data.roman, validation.data.urdu);
+    } catch {
+      showToast(SAVE_FAILED_TOAST);
+      return;
+    }
     showToast({ message: 'Word added' });
     allowNavigation();
     navigateBack();

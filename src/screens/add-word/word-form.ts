@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { MAX_TOKEN_LENGTH } from '@/keyboard/engine/limits';
 import { normalizeUrdu } from '@/keyboard/engine/orthography';
 import { MAX_USER_WORD_LENGTH } from '@/persistence/user-word-store';
-import { MAX_TOKEN_LENGTH } from '@/keyboard/engine/limits';
 
 export const wordFormSchema = z.object({
   roman: z

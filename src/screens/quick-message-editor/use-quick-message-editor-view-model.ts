@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useToast } from '@/contexts/toast-context';
+import { SAVE_FAILED_TOAST, useToast } from '@/contexts/toast-context';
 import { useDiscardConfirmation, type DiscardConfirmation } from '@/hooks/use-discard-confirmation';
 import { useStore } from '@/hooks/use-store';
 import {
@@ -55,7 +55,7 @@ export function useQuickMessageEditorViewModel(): QuickMessageEditorViewModel {
     try {
       store.saveMessage(draft.id, text);
     } catch {
-      showToast({ message: 'Couldn’t save. Free some space and try again.', tone: 'danger' });
+      showToast(SAVE_FAILED_TOAST);
       return;
     }
     showToast({ message: 'Saved to My messages' });
