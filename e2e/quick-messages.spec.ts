@@ -1,6 +1,6 @@
 import { GREETINGS } from '@/constants/built-in-messages/greetings';
 import { expect, getButton, openApp, test } from './support/app';
-import { getKey, openPlaygroundField, tapKey, tapKeys } from './support/keyboard';
+import { focusField, getKey, openPlaygroundField, tapKey, tapKeys } from './support/keyboard';
 import { getEditorField, getMessageCards, getSearchField, seedUserMessages } from './support/quick-messages';
 
 const OFFLINE = { network: 'offline' };
@@ -52,7 +52,7 @@ test('finds greetings from Roman Urdu offline', async ({ page }) => {
 
 test('finds a greeting from a query typed on the Takhti keyboard', async ({ page }) => {
   await openApp(page, '/messages');
-  await getSearchField(page).tap();
+  await focusField(page, 'Search in Urdu or Roman');
 
   await tapKeys(page, 'jumma muba');
 
@@ -61,13 +61,12 @@ test('finds a greeting from a query typed on the Takhti keyboard', async ({ page
 
 test('keeps a greeting listed while Takhti converts a half-typed query', async ({ page }) => {
   await openApp(page, '/messages');
-  await getSearchField(page).tap();
+  await focusField(page, 'Search in Urdu or Roman');
 
-  await tapKeys(page, 'suba');
+  await tapKeys(page, 'ramz');
 
-  await expect(getSearchField(page)).toHaveValue('صوبہ');
-  await expect(page.getByRole('tab', { name: /^Greetings · / })).toBeVisible();
-  await expect(getButton(page, FIRST_GREETING)).toBeInViewport();
+  await expect(getSearchField(page)).toHaveValue('رمز');
+  await expect(getButton(page, GREETINGS.Ramadan[0])).toBeInViewport();
 });
 
 test('shows the first match and keeps the focus when the list was scrolled', async ({ page }) => {
@@ -79,6 +78,17 @@ test('shows the first match and keeps the focus when the list was scrolled', asy
 
   await expect(getButton(page, FIRST_GREETING)).toBeInViewport();
   await expect(getSearchField(page)).toBeFocused();
+});
+
+test('hides the title only while the search keyboard is open', async ({ page }) => {
+  await openApp(page, '/messages');
+  const title = page.getByRole('heading', { name: 'Quick Messages' });
+
+  await getSearchField(page).tap();
+  await expect(title).toBeHidden();
+
+  await getSearchField(page).press('Enter');
+  await expect(title).toBeVisible();
 });
 
 test('copies a message to the clipboard', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { expect, getButton, openApp, saveScreenshot, test } from '../support/app';
-import { getKey, tapKeys } from '../support/keyboard';
+import { focusField, getKey, tapKeys } from '../support/keyboard';
 import {
   getEditorField,
   getMessageCards,
@@ -37,6 +37,16 @@ test('captures the built-in messages and search', async ({ page }) => {
   await getSearchField(page).fill('cricket');
   await expect(page.getByText('No matching messages')).toBeVisible();
   await saveScreenshot(page, 'messages-search-empty');
+});
+
+test('captures a search that Takhti is converting', async ({ page }) => {
+  await openApp(page, '/messages');
+
+  await focusField(page, 'Search in Urdu or Roman');
+  await tapKeys(page, 'ramz');
+
+  await expect(page.getByRole('tab', { name: /^Greetings · / })).toBeVisible();
+  await saveScreenshot(page, 'messages-search-half-typed');
 });
 
 test('captures the user messages and the editor', async ({ page }) => {

@@ -38,4 +38,8 @@ test('captures the learned words states', async ({ page }) => {
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Delete ثناء')).toBeVisible();
   await saveScreenshot(page, 'learned-words');
+
+  await page.getByLabel('Search in Urdu or Roman').fill('ali');
+  await expect(page.getByText('No matching words')).toBeVisible();
+  await saveScreenshot(page, 'learned-words-search-empty');
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
@@ -27,7 +26,6 @@ export function LearnedWordsScreen(): ReactElement {
       <FlatList
         data={matchingWords}
         renderItem={({ item }) => <WordRow word={item} onDelete={() => handleDelete(item)} />}
-        ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           hasWords ? (
             <EmptyState
@@ -46,7 +44,7 @@ export function LearnedWordsScreen(): ReactElement {
           )
         }
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow px-5"
+        contentContainerClassName="grow px-5 pt-1"
       />
     </Screen>
   );

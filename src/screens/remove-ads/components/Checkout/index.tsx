@@ -32,7 +32,7 @@ export function Checkout(): ReactElement {
   /** On a small screen, the account field and the status are below the visible area. */
   function scrollToFeedback(): void {
     if (isKeyboardVisible || pendingPurchase || statusMessage || form?.accountError)
-      scrollViewRef.current?.scrollToEnd();
+      scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
