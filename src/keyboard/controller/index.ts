@@ -1,3 +1,2 @@
 export { createKeyboardController } from './keyboard-controller';
-export type { KeyboardScene } from './scene/types';
 export type { KeyboardController, KeyboardHost } from './types';

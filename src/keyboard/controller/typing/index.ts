@@ -1,4 +1,4 @@
 export { createEngineProvider, type EngineProvider } from './engine-provider';
-export type { LatinState, TypingCommand, TypingController, TypingState } from './types';
+export type { TypingCommand, TypingController, TypingState } from './types';
 export { getLanguage } from './typing-context';
 export { createTypingController, type TypingDependencies } from './typing-controller';
