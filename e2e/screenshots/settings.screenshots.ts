@@ -41,5 +41,6 @@ test('captures the learned words states', async ({ page }) => {
 
   await page.getByLabel('Search in Urdu or Roman').fill('ali');
   await expect(page.getByText('No matching words')).toBeVisible();
+  await expect(page.getByText('Word added')).toBeHidden();
   await saveScreenshot(page, 'learned-words-search-empty');
 });
