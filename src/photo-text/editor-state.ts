@@ -17,7 +17,7 @@ export type EditorState = {
   mergeKey?: string;
 };
 
-export type EditorAction =
+type EditorAction =
   | { type: 'add'; layer: TextLayer }
   | { type: 'select'; id: string | null }
   | { type: 'change'; id: string; changes: LayerChanges; mergeKey?: string }

@@ -30,7 +30,7 @@ export type Scene = {
 };
 
 /** A rotated rectangle on the stage. `x` and `y` are its centre. */
-export type StageBox = Point & Size & { rotationDeg: number };
+type StageBox = Point & Size & { rotationDeg: number };
 export type HandleName = 'delete' | 'resize';
 export type Hit = { frame: LayerFrame; part: HandleName | 'body' };
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useServices } from '@/contexts/services-context';
 import { useToast } from '@/contexts/toast-context';
 
-export type ExportDestination = 'gallery' | 'share';
+type ExportDestination = 'gallery' | 'share';
 
 export type PhotoExport = {
   /** While this is set, the view mounts an `ExportCanvas` and reports its outcome. */
