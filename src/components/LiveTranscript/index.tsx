@@ -26,7 +26,7 @@ export function LiveTranscript({ isCentered = false, ...textProps }: LiveTranscr
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1, alignSelf: 'stretch' },
-  content: { flexGrow: 1, paddingHorizontal: 16, paddingTop: 8 },
+  content: { flexGrow: 1, paddingHorizontal: 16, paddingVertical: 8 },
   centeredContent: { justifyContent: 'center' },
   centeredText: { textAlign: 'center' },
 });
