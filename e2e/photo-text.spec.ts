@@ -154,7 +154,9 @@ test('shows a draft on every screen size as it is exported', async ({ page }) =>
     await page.setViewportSize(viewport);
     await page.reload();
 
-    expect(getLargestDifference(await findCanvasInkBounds(page), exportedBounds)).toBeLessThan(0.01);
+    await expect
+      .poll(async () => getLargestDifference(await findCanvasInkBounds(page), exportedBounds))
+      .toBeLessThan(0.01);
   }
 });
 

@@ -3,6 +3,7 @@ import { createUrduText } from '../../tests/support/photo-fixtures';
 import { expect, getButton, openApp, saveScreenshot, seedRecords, setDevSwitch, test } from '../support/app';
 import { API_URL } from '../support/environment';
 import { focusField, openPlaygroundField, tapKey } from '../support/keyboard';
+import { rotateToLandscape } from '../support/landscape';
 import { dictateSentence, FIXED_TRANSLATION, selectTranslationMode } from '../support/voice';
 
 async function captureState(page, visibleText, name) {
@@ -109,14 +110,18 @@ test('captures a long transcript', async ({ page }) => {
 });
 
 test('captures the keyboard overlay in landscape', async ({ page }) => {
-  const { width, height } = page.viewportSize();
-  await page.setViewportSize({ width: height, height: width });
   await openPlaygroundField(page, 'Message', { switches: { microphone: 'granted' } });
+  await rotateToLandscape(page);
 
   await tapKey(page, 'Voice input');
   await selectTranslationMode(page);
   await captureState(page, SCRIPTED_SENTENCES[0], 'voice-overlay-listening');
   await captureFailingTranslation(page, 'voice-overlay');
+
+  await getButton(page, 'Close voice input').tap();
+  await setDevSwitch(page, 'recognizer', 'unavailable');
+  await tapKey(page, 'Voice input');
+  await captureState(page, 'Voice input unavailable', 'voice-overlay-unavailable');
 });
 
 for (const keyboardTheme of ['dark', 'light']) {
