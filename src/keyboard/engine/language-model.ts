@@ -96,9 +96,14 @@ export class LanguageModel {
 
   /** Returns log P(word | context) − log P(word). `wordId` can be `UNKNOWN_WORD_ID`. */
   getContextGain(wordId: number, context: WordContext): number {
-    return wordId === UNKNOWN_WORD_ID
-      ? context.reduce((gain, { backoffWeight }) => gain + Math.log(backoffWeight), 0)
-      : this.getLogProbability(wordId, context) - readLogProbability(this.data.wordProbabilities, wordId);
+    let ratio = 1;
+    for (let index = 0; index < context.length; index++) {
+      const group = context[index];
+      const ngramProbability = wordId === UNKNOWN_WORD_ID ? 0 : getNgramProbability(group, wordId);
+      ratio *= group.backoffWeight;
+      if (ngramProbability > 0) ratio += ngramProbability / Math.exp(this.getLogProbability(wordId));
+    }
+    return Math.log(ratio);
   }
 
   hasBigram(wordId: number, context: WordContext): boolean {
@@ -114,8 +119,11 @@ export class LanguageModel {
   suggestWordIds(range: RowRange, context: WordContext, limit: number): number[] {
     const searchLimit = 2 * limit;
     const wordIds = context.flatMap((group) => findLikeliestWordIds(group, range, searchLimit));
-    // Frequent words only fill gaps: by backoff alone they would follow any word, even themselves.
-    if (new Set(wordIds).size < searchLimit) wordIds.push(...this.findFrequentWordIds(range, searchLimit));
+    // Among next words, frequent ones only fill gaps: by backoff they follow any word, even themselves.
+    const isCompletion = range.end - range.start < this.words.rowCount;
+    if (isCompletion || new Set(wordIds).size < searchLimit) {
+      wordIds.push(...this.findFrequentWordIds(range, searchLimit));
+    }
     return [...new Set(wordIds)]
       .filter((wordId) => !this.isOffensive(wordId))
       .map((wordId) => ({ wordId, logProbability: this.getLogProbability(wordId, context) }))

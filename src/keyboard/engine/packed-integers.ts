@@ -38,10 +38,10 @@ export function countIntegers({ width, digits }: PackedIntegers): number {
 }
 
 export function readInteger({ width, digits }: PackedIntegers, index: number): number {
-  let value = 0;
-  for (let offset = index * width, end = offset + width; offset < end; offset++) {
-    value = value * RADIX + digits.charCodeAt(offset) - ZERO_CHAR_CODE;
-  }
+  let offset = index * width;
+  const end = offset + width;
+  let value = digits.charCodeAt(offset) - ZERO_CHAR_CODE;
+  while (++offset < end) value = value * RADIX + digits.charCodeAt(offset) - ZERO_CHAR_CODE;
   return value;
 }
 

@@ -1,9 +1,11 @@
-import type { LanguageModel } from '@/keyboard/engine/language-model';
+import { createAlphabet, encodeLetters } from '@/keyboard/engine/alphabet';
+import { UNKNOWN_WORD_ID, type LanguageModel } from '@/keyboard/engine/language-model';
 import { packIntegers } from '@/keyboard/engine/packed-integers';
 import { findLikeliestIndexes, packProbabilities } from '@/keyboard/engine/packed-probabilities';
 import { joinRows } from '@/keyboard/engine/sorted-string-table';
 import type { LexiconData } from '@/keyboard/engine/urdu/lexicon';
 import { addCount, selectTopKeys, sumValues, type Counts } from '../counts';
+import { findEndingVariants } from './ending-variants';
 import type { Spelling, SpellingSources } from './spellings';
 
 /** Each kind of evidence, in occurrences of running text. */
@@ -22,7 +24,7 @@ export type LexiconSources = SpellingSources & { pronounced: Spelling[] };
 
 /** Merges labels and counted spellings into P(urdu | roman) for each known token. */
 export function buildLexicon(sources: LexiconSources, languageModel: LanguageModel): LexiconData {
-  const countsByToken = countReadings(sources);
+  const countsByToken = countReadings(sources, languageModel);
   const tokens = [...countsByToken.keys()].sort();
   const tokenCounts = tokens.map((token) => sumValues(countsByToken.get(token)!.values()));
   const totalCount = sumValues(tokenCounts);
@@ -37,10 +39,13 @@ export function buildLexicon(sources: LexiconSources, languageModel: LanguageMod
     return texts.map((text) => ({ text, probability: counts.get(text)! / tokenCounts[tokenIndex] }));
   });
 
-  const compounds = [...new Set(readings.map(({ text }) => text))]
-    .filter((text) => text.includes(' '))
+  const unlistedTexts = [...new Set(readings.map(({ text }) => text))]
+    .filter((text) => languageModel.findWordId(text) === UNKNOWN_WORD_ID)
     .sort();
-  const idByCompound = new Map(compounds.map((text, index) => [text, languageModel.words.rowCount + index]));
+  const idByUnlistedText = new Map(
+    unlistedTexts.map((text, index) => [text, languageModel.words.rowCount + index]),
+  );
+  const alphabet = createAlphabet(unlistedTexts);
   const tokenProbabilities = packProbabilities(tokenCounts.map((count) => count / totalCount));
   const commonTokenIds = findLikeliestIndexes(tokenProbabilities, 0, tokens.length, COMMON_TOKEN_COUNT);
   return {
@@ -49,20 +54,22 @@ export function buildLexicon(sources: LexiconSources, languageModel: LanguageMod
     commonTokens: commonTokenIds.map((tokenId) => tokens[tokenId]).join(' '),
     offsets: packIntegers(offsets),
     textIds: packIntegers(
-      readings.map(({ text }) => idByCompound.get(text) ?? languageModel.findWordId(text)),
+      readings.map(({ text }) => idByUnlistedText.get(text) ?? languageModel.findWordId(text)),
     ),
     probabilities: packProbabilities(readings.map(({ probability }) => probability)),
-    compounds: joinRows(compounds),
+    unlistedTexts: joinRows(unlistedTexts.map((text) => encodeLetters(text, alphabet))),
+    alphabet,
   };
 }
 
-function countReadings(sources: LexiconSources): Map<string, Counts> {
+function countReadings(sources: LexiconSources, languageModel: LanguageModel): Map<string, Counts> {
   const labelled = sources.labelled.map(({ roman, urdu, count }) => {
     const useCount = sources.tokenCounts.get(roman) ?? 0;
     return { roman, urdu, count: count * (EVIDENCE.labelCount + EVIDENCE.labelCountPerUse * useCount) };
   });
+  const spellings = [...labelled, ...sources.runningText, ...sources.pronounced];
   const countsByToken = new Map<string, Counts>();
-  for (const { roman, urdu, count } of [...labelled, ...sources.runningText, ...sources.pronounced]) {
+  for (const { roman, urdu, count } of [...spellings, ...findEndingVariants(labelled, languageModel)]) {
     if (roman.includes(' ')) continue;
     if (!countsByToken.has(roman)) countsByToken.set(roman, new Map());
     addCount(countsByToken.get(roman)!, urdu, count);

@@ -39,7 +39,10 @@ export function buildUrduData(sourceDirectory: string): UrduData {
   const alignments = alignTrainingSpellings(spellings);
   const pairModel = buildPairModel(alignments);
   const runningText = removeMisalignedSpellings(spellings.runningText, alignments);
-  const pronounced = findPronouncedLoanwords(sourceDirectory, languageModel.words);
+  const knownTokens = new Set(
+    [...spellings.labelled, ...spellings.elicited, ...runningText].map(({ roman }) => roman),
+  );
+  const pronounced = findPronouncedLoanwords(sourceDirectory, languageModel.words, knownTokens);
 
   return {
     languageModel: encodeWordList(languageModelData),
@@ -83,14 +86,15 @@ function buildUrduLanguageModel(
   standardizeWord: RewriteWord,
 ): LanguageModelData {
   const corpora = corpusSources.map((source) => countCorpus(source, standardizeWord, 3));
+  const offensiveWords = new Set(readTable('offensive-urdu-words.txt').flat());
   const wordFrequencies = selectVocabulary({
     corpora,
+    offensiveWords,
     listedWords: new Set(readListedWords(sourceDirectory).flatMap(standardizeWord)),
     requiredWords: new Set(
       listWords([...spellings.labelled, ...spellings.runningText, ...spellings.phrases]),
     ),
   });
-  const offensiveWords = new Set(readTable('offensive-urdu-words.txt').flat());
   return buildLanguageModel({
     wordFrequencies,
     corpora,

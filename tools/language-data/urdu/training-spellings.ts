@@ -1,8 +1,6 @@
+import { SOUNDED_CONSONANTS } from '@/keyboard/engine/urdu/spelling-tables';
 import { alignSpellings, type Alignment } from './align-spellings';
 import { mergeSpellings, type Spelling, type SpellingSources } from './spellings';
-
-/** Unless doubled, these are almost never silent. Where one is, the annotator dropped or added a sound. */
-const SOUNDED_CONSONANTS = new Set('bfjmqrz');
 
 /** Aligns each distinct one-word spelling once, so that the pair model learns from types, not tokens. */
 export function alignTrainingSpellings({ elicited, runningText, labelled }: SpellingSources): Alignment[] {
@@ -12,6 +10,7 @@ export function alignTrainingSpellings({ elicited, runningText, labelled }: Spel
   );
 }
 
+/** Where a sounded consonant is silent, the annotator dropped or added a sound. */
 function hasSilentConsonant(alignment: Alignment): boolean {
   const roman = alignment.map(([letter]) => letter).join('');
   return alignment.some((pair) => SOUNDED_CONSONANTS.has(pair) && !roman.includes(pair + pair));

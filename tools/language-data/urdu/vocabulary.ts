@@ -1,6 +1,7 @@
 import { mixWordFrequencies, type Corpus } from '../build-language-model';
 import { addCount, selectTopKeys, type Counts } from '../counts';
 import { FOREIGN_WORD } from './tokenize';
+import { estimateVerbFormFrequencies } from './verb-forms';
 
 const VOCABULARY_OPTIONS = {
   wordCount: 115_000,
@@ -18,10 +19,12 @@ export type VocabularySource = {
   listedWords: ReadonlySet<string>;
   /** The lexicon refers to these by id. */
   requiredWords: ReadonlySet<string>;
+  offensiveWords: ReadonlySet<string>;
 };
 
 /** Returns the words to ship, with their frequencies. */
-export function selectVocabulary({ corpora, listedWords, requiredWords }: VocabularySource): Counts {
+export function selectVocabulary(source: VocabularySource): Counts {
+  const { corpora, listedWords, requiredWords, offensiveWords } = source;
   const { wordCount, discount, unconfirmedFactor, listedFrequency, requiredFrequency } = VOCABULARY_OPTIONS;
   const frequencies = mixWordFrequencies(corpora, discount);
   frequencies.delete(FOREIGN_WORD);
@@ -30,9 +33,12 @@ export function selectVocabulary({ corpora, listedWords, requiredWords }: Vocabu
     const isConfirmed = corpusCount > 1 || listedWords.has(word) || requiredWords.has(word);
     if (!isConfirmed) frequencies.set(word, frequency * unconfirmedFactor);
   }
+  // This precedes the word lists, which hold many obsolete verbs.
+  const verbFormFrequencies = estimateVerbFormFrequencies(frequencies, offensiveWords);
+  for (const [word, frequency] of verbFormFrequencies) addCount(frequencies, word, frequency);
   for (const word of listedWords) addCount(frequencies, word, listedFrequency);
   for (const word of requiredWords) addCount(frequencies, word, requiredFrequency);
 
-  const words = [...selectTopKeys(frequencies, wordCount), ...requiredWords];
+  const words = [...selectTopKeys(frequencies, wordCount), ...requiredWords, ...verbFormFrequencies.keys()];
   return new Map(words.map((word) => [word, frequencies.get(word)!]));
 }

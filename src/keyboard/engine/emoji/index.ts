@@ -3,7 +3,7 @@ import type { ReadLanguageFile } from '../types';
 import { searchKeywords } from './keyword-search';
 import type { EmojiCatalog, EmojiData } from './types';
 
-export type { EmojiCatalog, EmojiCategory, EmojiCategoryId, EmojiQuery } from './types';
+export type { EmojiCatalog, EmojiCategoryId } from './types';
 
 /** A skin tone modifier takes the position of the variation selector in the emoji that it modifies. */
 const MODIFIERS = /[\u{1F3FB}-\u{1F3FF}]|\uFE0F/gu;

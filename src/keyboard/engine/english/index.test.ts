@@ -27,6 +27,10 @@ const getCandidateTexts = (typedWord, options) =>
 const predictTexts = (previousWords, { engine = defaultEngine, limit = 3 } = {}) =>
   engine.predictNextWords({ previousWords, limit }).map(({ text }) => text);
 
+test('completes to a frequent word when the previous word has only rare bigrams for the prefix', () => {
+  expect(getCandidateTexts('f', { previousWords: ['quite'] })).toContain('for');
+});
+
 test.each([
   ['a transposition', 'recieve', 'receive'],
   ['an omitted letter', 'tomorow', 'tomorrow'],

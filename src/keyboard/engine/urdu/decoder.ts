@@ -3,6 +3,7 @@ import { memoizeRecent } from '../memoize';
 import { LOG_STEP } from '../packed-probabilities';
 import { ROW_END_CHAR_CODE, type SortedStringTable } from '../sorted-string-table';
 import type { PairModel, Transition } from './pair-model';
+import { SOUNDED_CONSONANTS } from './spelling-tables';
 import { BEAM } from './weights';
 
 const BEAM_CACHE_SIZE = 256;
@@ -32,9 +33,7 @@ export class Decoder {
   private readonly encodedLettersByPairId: readonly string[];
   /** Returns the beam after a prefix. It is cached, so that a key costs one step. */
   private readonly getBeam = memoizeRecent(BEAM_CACHE_SIZE, (prefix): Hypothesis[] =>
-    prefix === ''
-      ? this.createStartBeam()
-      : this.extendBeam(this.getBeam(prefix.slice(0, -1)), prefix.slice(-1)),
+    prefix === '' ? this.createStartBeam() : this.extendBeam(this.getBeam(prefix.slice(0, -1)), prefix),
   );
 
   constructor(pairModel: PairModel, words: SortedStringTable) {
@@ -53,7 +52,11 @@ export class Decoder {
     return [{ text: '', state, cost: 0, beamCost: 0, startWordId: 0, endWordId: this.words.rowCount }];
   }
 
-  private extendBeam(beam: readonly Hypothesis[], letter: string): Hypothesis[] {
+  /** `beam` holds the hypotheses for `prefix` without its last letter. */
+  private extendBeam(beam: readonly Hypothesis[], prefix: string): Hypothesis[] {
+    const letter = prefix.slice(-1);
+    // Backoff would let any letter be silent, and a long token would then match a shorter word.
+    const isSounded = SOUNDED_CONSONANTS.has(letter) && letter !== prefix.at(-2);
     const width = getBeamWidth(beam);
     const extensions: Hypothesis[] = [];
     let maxBeamCost = Infinity;
@@ -62,6 +65,7 @@ export class Decoder {
       if (beamCost > maxBeamCost) break;
       for (const transition of this.pairModel.findTransitions(state, letter, maxBeamCost - beamCost)) {
         if (beamCost + transition.cost > maxBeamCost) continue;
+        if (isSounded && this.encodedLettersByPairId[transition.pairId] === '') continue;
         const extension = this.extendHypothesis(hypothesis, transition, maxBeamCost);
         if (!extension) continue;
         insertByBeamCost(extensions, extension, width);

@@ -1,16 +1,18 @@
-import { getAdjacentKeys } from '../key-adjacency';
 import { UNKNOWN_WORD_ID } from '../language-model';
 import { readInteger } from '../packed-integers';
 import { LETTER_COST_STEP } from './data';
+import type { Reading } from './lexicon';
 import type { UrduModels } from './models';
-import { LETTER_NAMES, SUFFIX_WORDS } from './spelling-tables';
+import { FUTURE_SUFFIX_BY_TOKEN, LETTER_NAMES, PREFIX_WORDS, SUFFIX_WORDS } from './spelling-tables';
+import { findTokenVariants } from './token-variants';
 import { GUESS } from './weights';
 
 const MIN_SPLIT_PART_LENGTH = 2;
-const MIN_TYPO_TOKEN_LENGTH = 3;
-const MAX_TYPO_TOKEN_LENGTH = 14;
 const MAX_ABBREVIATION_LENGTH = 5;
 const COMPLETION_COUNT = 3;
+/** The verb endings that a future suffix follows. */
+const SUBJUNCTIVE_ENDING = /(?:[وؤ]ں?|ئ?(?:یں|یے|ے))$/;
+const INFINITIVE_ENDING = 'نا';
 
 export type GuessKind = 'spelling' | 'correction' | 'completion';
 
@@ -21,6 +23,7 @@ export function findGuesses(models: UrduModels, token: string): Guess[] {
   return [
     ...decodeWords(models, token),
     ...findSplits(models, token),
+    ...findFutureForms(models, token),
     ...spellAbbreviation(models, token),
     ...findCorrections(models, token),
     ...findCompletions(models, token),
@@ -45,14 +48,14 @@ function findSplits({ lexicon, languageModel }: UrduModels, token: string): Gues
   for (let index = MIN_SPLIT_PART_LENGTH; index <= token.length - MIN_SPLIT_PART_LENGTH; index++) {
     const headToken = token.slice(0, index);
     const tailToken = token.slice(index);
-    if (!lexicon.isCommonToken(headToken) || !lexicon.isCommonToken(tailToken)) continue;
+    if (!lexicon.commonTokens.has(headToken) || !lexicon.commonTokens.has(tailToken)) continue;
     const tails = lexicon.findReadings(tailToken);
     for (const head of lexicon.findReadings(headToken)) {
       const context = languageModel.findPhraseContext(head.wordIds);
       for (const tail of tails) {
         if (!languageModel.hasBigram(tail.wordIds[0], context)) continue;
         const gain = languageModel.getContextGain(tail.wordIds[0], context);
-        const penalty = SUFFIX_WORDS.has(tail.text) ? 0 : GUESS.splitPenalty;
+        const penalty = PREFIX_WORDS.has(head.text) || SUFFIX_WORDS.has(tail.text) ? 0 : GUESS.splitPenalty;
         guesses.push({
           text: `${head.text} ${tail.text}`,
           wordIds: [...head.wordIds, ...tail.wordIds],
@@ -65,6 +68,27 @@ function findSplits({ lexicon, languageModel }: UrduModels, token: string): Gues
   return guesses;
 }
 
+/** Reads `token` as any verb with a future suffix: `sulaungi` → سلاؤں گی. */
+function findFutureForms(models: UrduModels, token: string): Guess[] {
+  const { languageModel } = models;
+  const suffixIndex = token.lastIndexOf('g');
+  const suffix = FUTURE_SUFFIX_BY_TOKEN.get(token.slice(suffixIndex));
+  if (!suffix || suffixIndex < MIN_SPLIT_PART_LENGTH) return [];
+  return decodeWords(models, token.slice(0, suffixIndex))
+    .filter(({ text }) => isSubjunctive(models, text))
+    .map(({ text, wordIds, score }) => ({
+      text: `${text} ${suffix}`,
+      wordIds: [...wordIds, languageModel.findWordId(suffix)],
+      kind: 'spelling',
+      score: score - GUESS.futurePenalty,
+    }));
+}
+
+function isSubjunctive({ languageModel }: UrduModels, word: string): boolean {
+  const infinitive = word.replace(SUBJUNCTIVE_ENDING, INFINITIVE_ENDING);
+  return infinitive !== word && languageModel.findWordId(infinitive) !== UNKNOWN_WORD_ID;
+}
+
 /** Reads `token` letter by letter: `kpt` → کے پی ٹی. */
 function spellAbbreviation({ languageModel }: UrduModels, token: string): Guess[] {
   if (token.length > MAX_ABBREVIATION_LENGTH) return [];
@@ -74,33 +98,22 @@ function spellAbbreviation({ languageModel }: UrduModels, token: string): Guess[
   return [{ text: words.join(' '), wordIds, kind: 'spelling', score }];
 }
 
-/** Reads `token` as a common token with one key missed for its neighbour: `shukrua` → شکریہ. */
-function findCorrections(models: UrduModels, token: string): Guess[] {
-  if (token.length < MIN_TYPO_TOKEN_LENGTH || token.length > MAX_TYPO_TOKEN_LENGTH) return [];
-  const variants: string[] = [];
-  for (let index = 0; index < token.length; index++) {
-    const prefix = token.slice(0, index);
-    const suffix = token.slice(index + 1);
-    for (const letter of getAdjacentKeys(token[index])) variants.push(prefix + letter + suffix);
-  }
-  return readCommonTokens(models, variants, 'correction', GUESS.typoPenalty);
+/** Reads `token` as a common token that is one edit away: `shukrua` → شکریہ. */
+function findCorrections({ lexicon }: UrduModels, token: string): Guess[] {
+  return findTokenVariants(token, lexicon.commonTokens).map((variant) =>
+    createGuess(lexicon.findReadings(variant.token)[0], 'correction', variant.penalty),
+  );
 }
 
-function findCompletions(models: UrduModels, token: string): Guess[] {
-  const longerTokens = models.lexicon.findLongerTokens(token, COMPLETION_COUNT);
-  return readCommonTokens(models, longerTokens, 'completion', GUESS.completionPenalty);
+function findCompletions({ lexicon }: UrduModels, token: string): Guess[] {
+  return lexicon
+    .findLongerTokens(token, COMPLETION_COUNT)
+    .filter((longerToken) => lexicon.commonTokens.has(longerToken))
+    .map((longerToken) =>
+      createGuess(lexicon.findReadings(longerToken)[0], 'completion', GUESS.completionPenalty),
+    );
 }
 
-function readCommonTokens(
-  { lexicon }: UrduModels,
-  tokens: string[],
-  kind: GuessKind,
-  penalty: number,
-): Guess[] {
-  return tokens
-    .filter((token) => lexicon.isCommonToken(token))
-    .map((token) => {
-      const [{ text, wordIds, probability }] = lexicon.findReadings(token);
-      return { text, wordIds, kind, score: Math.log(probability) - penalty };
-    });
+function createGuess({ text, wordIds, probability }: Reading, kind: GuessKind, penalty: number): Guess {
+  return { text, wordIds, kind, score: Math.log(probability) - penalty };
 }

@@ -38,6 +38,12 @@ test.each([
   ['a joined future suffix', 'karunga', 'کروں گا'],
   ['two words typed without a space', 'kitnipyari', 'کتنی پیاری'],
   ['stretched letters', 'shukriaaaaaa', 'شکریہ'],
+  ['a loanword that the Urdu word list lacks', 'curtains', 'کرٹنز'],
+  ['an inflection of a listed loanword', 'fingerprints', 'فنگر پرنٹس'],
+  ['the future of a rare verb', 'sulaungi', 'سلاؤں گی'],
+  ['a doubled last letter', 'kahann', 'کہاں'],
+  ['an omitted vowel in a loanword', 'rply', 'ریپلائی'],
+  ['the last consonant of a token that starts with a shorter word', 'constructor', 'کنسٹرکٹر'],
   ['an unknown abbreviation', 'kwsb', 'کے ڈبلیو ایس بی'],
 ])('converts %s', (_, typedWord, expectedText) => {
   expect(transliterateWord(typedWord)[0]).toBe(expectedText);
@@ -64,6 +70,14 @@ test.each([
   ['کہا', 'کہ'],
 ])('reads k after %s as %s', (previousWord, expectedText) => {
   expect(transliterateWord('k', [previousWord])[0]).toBe(expectedText);
+});
+
+test.each([
+  ['hai', 'کرتا', 'ہے'],
+  ['hai', 'کرتے', 'ہیں'],
+  ['na', 'کس', 'نے'],
+])('reads the ending of %s after %s as %s', (typedWord, previousWord, expectedText) => {
+  expect(transliterateWord(typedWord, [previousWord])[0]).toBe(expectedText);
 });
 
 test('offers the intended word for an adjacent-key typo', () => {
@@ -129,6 +143,7 @@ test('does not predict a learned English word', () => {
 
 test.each([
   ['a listed phrase', ['ji', 'assalam', 'o', 'alaikum'], { tokenCount: 3, text: 'السلام علیکم' }],
+  ['English words that are also Urdu tokens', ['this', 'is'], { tokenCount: 2, text: 'دس از' }],
   ['a hyphenated izafat', ['shehr-', 'e-', 'lahore'], { tokenCount: 3, text: 'شہر لاہور' }],
   ['an izafat without hyphens', ['hukumat', 'e', 'sindh'], { tokenCount: 3, text: 'حکومت سندھ' }],
   ['an izafat after a long vowel', ['darya-', 'e-', 'jhelum'], { tokenCount: 3, text: 'دریائے جہلم' }],

@@ -1,3 +1,4 @@
+import type { Alphabet } from '../alphabet';
 import type { LanguageModel } from '../language-model';
 import { memoizeRecent } from '../memoize';
 import { readInteger, type PackedIntegers } from '../packed-integers';
@@ -16,29 +17,31 @@ export type LexiconData = {
   commonTokens: string;
   /** For each token, the index of its first reading, and then the reading count. */
   offsets: PackedIntegers;
-  /** For each reading, a word id, or the word count plus a row index of `compounds`. */
+  /** For each reading, a word id, or the word count plus a row index of `unlistedTexts`. */
   textIds: PackedIntegers;
   /** P(urdu | roman), highest first. */
   probabilities: PackedProbabilities;
-  /** A sorted string table of the readings that hold several words. */
-  compounds: string;
+  /** A sorted string table of the readings that the word list lacks: several words, or a rare loanword. */
+  unlistedTexts: string;
+  /** The encoding of `unlistedTexts`. */
+  alphabet: Alphabet;
 };
 
 /** Urdu text that a Roman token can stand for, with its words' ids. `probability` is P(roman, urdu). */
 export type Reading = { text: string; wordIds: readonly number[]; probability: number };
 
 export class Lexicon {
+  /** A Set, because each key looks up dozens of typos, and nearly all miss. */
+  readonly commonTokens: ReadonlySet<string>;
   private readonly tokens: SortedStringTable;
   private readonly data: LexiconData;
-  private readonly compounds: SortedStringTable;
+  private readonly unlistedTexts: SortedStringTable;
   private readonly languageModel: LanguageModel;
-  /** A Set, because each key looks up dozens of typos, and nearly all miss. */
-  private readonly commonTokens: ReadonlySet<string>;
 
   constructor(data: LexiconData, languageModel: LanguageModel) {
     this.tokens = new SortedStringTable(data.tokens);
     this.data = data;
-    this.compounds = new SortedStringTable(data.compounds);
+    this.unlistedTexts = new SortedStringTable(data.unlistedTexts, data.alphabet);
     this.languageModel = languageModel;
     this.commonTokens = new Set(data.commonTokens.split(' '));
   }
@@ -54,10 +57,6 @@ export class Lexicon {
     }
     return readings;
   });
-
-  isCommonToken(token: string): boolean {
-    return this.commonTokens.has(token);
-  }
 
   /** Returns the most frequent tokens that are longer than `prefix` and start with it. */
   findLongerTokens(prefix: string, limit: number): string[] {
@@ -76,7 +75,7 @@ export class Lexicon {
     );
     const wordCount = languageModel.words.rowCount;
     if (textId < wordCount) return { text: languageModel.getWord(textId), wordIds: [textId], probability };
-    const text = this.compounds.getRow(textId - wordCount);
+    const text = this.unlistedTexts.getRow(textId - wordCount);
     return { text, wordIds: text.split(' ').map((word) => languageModel.findWordId(word)), probability };
   }
 }

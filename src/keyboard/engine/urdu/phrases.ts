@@ -67,7 +67,7 @@ export class PhraseMatcher {
     const { lexicon } = this.models;
     const [headToken, tailToken] = tokens.slice(-2);
     const [joined] = lexicon.findReadings(headToken + tailToken);
-    if (joined?.wordIds.length !== 1) return null;
+    if (joined?.wordIds.length !== 1 || joined.wordIds[0] === UNKNOWN_WORD_ID) return null;
 
     let separateProbability = 0;
     for (const head of lexicon.findReadings(headToken)) {

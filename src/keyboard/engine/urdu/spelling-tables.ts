@@ -54,5 +54,15 @@ export const PREFIX_BY_TOKEN = mapTokens({
   'بین ال': ['bainul'],
 });
 
-/** The future suffixes, which Roman Urdu usually joins to the verb and Urdu does not. */
-export const SUFFIX_WORDS: ReadonlySet<string> = new Set(['گا', 'گی', 'گے']);
+/** Unless doubled, these letters always stand for an Urdu letter. */
+export const SOUNDED_CONSONANTS: ReadonlySet<string> = new Set('bdfjlmpqrsvxz');
+
+export const FUTURE_SUFFIX_BY_TOKEN = mapTokens({
+  گا: ['ga'],
+  گی: ['gi'],
+  گے: ['ge', 'gay', 'gey', 'gy'],
+});
+
+/** Roman Urdu usually joins these to a word, and Urdu does not. */
+export const PREFIX_WORDS: ReadonlySet<string> = new Set(['بے']);
+export const SUFFIX_WORDS: ReadonlySet<string> = new Set(FUTURE_SUFFIX_BY_TOKEN.values());

@@ -38,7 +38,7 @@ export class TokenReader {
     const doubled = token.replace(STRETCHED_LETTER, '$1$1');
     if (doubled === token) return token;
     const forms = [token, doubled, token.replace(STRETCHED_LETTER, '$1')];
-    return forms.find((form) => this.models.lexicon.findReadings(form).length > 0) ?? token;
+    return forms.find((form) => this.models.lexicon.findReadings(form).length > 0) ?? doubled;
   }
 
   private findMatches(token: string): Match[] {

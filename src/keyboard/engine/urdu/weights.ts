@@ -19,10 +19,10 @@ export const GUESS = {
   wordPenalty: 3.75,
   /** For a decoded spelling outside the word list, whose score is otherwise log P(roman, urdu). */
   unknownWordPenalty: 2,
-  /** For reading a token as two known tokens without the space between them, unless the second is a suffix. */
-  splitPenalty: 6,
-  /** For reading a token as a known one with one key missed for its neighbour. */
-  typoPenalty: 6.5,
+  /** For reading a token as two known tokens without the space between them, unless one is an affix. */
+  splitPenalty: 4.5,
+  /** For reading a token as a decoded verb with a future suffix. */
+  futurePenalty: 3,
   /** For reading a token as the start of a longer known one. */
   completionPenalty: 5,
   /** For reading a token as an abbreviation, and for each of its letters. */
@@ -30,6 +30,22 @@ export const GUESS = {
   abbreviationLetterPenalty: 3.2,
   /** The guesses together weigh as much as the lexicon's readings of a token with this probability. */
   totalProbability: 6e-6,
+};
+
+/** For reading a token as a common one that differs from it by one edit. */
+export const EDIT_PENALTIES = {
+  /** `dimgh` for `dimagh` */
+  omittedVowel: 4,
+  /** `kahann` for `kahan` */
+  doubledLetter: 4.5,
+  /** `shoroo` for `shuroo` */
+  otherVowel: 5.5,
+  /** `jagra` for `jhagra`, or `kithab` for `kitab` */
+  omittedOrExtraH: 6,
+  /** `gahlti` for `ghalti` */
+  transposition: 6,
+  /** `shukrua` for `shukria` */
+  adjacentKey: 7.5,
 };
 
 export const CONTEXT = {
