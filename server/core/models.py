@@ -2,7 +2,7 @@ from django.db import models
 
 
 class RateLimitCounter(models.Model):
-    """The number of requests from one identity in one time window."""
+    """The number of requests accepted from one identity in one time window."""
 
     key = models.CharField(primary_key=True, max_length=64)
     request_count = models.PositiveIntegerField(default=0)

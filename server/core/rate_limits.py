@@ -11,7 +11,7 @@ from datetime import UTC, datetime
 
 from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
-from django.db import connection
+from django.db.models import F
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import Throttled
@@ -22,14 +22,6 @@ from core.models import RateLimitCounter
 
 WINDOW_SECONDS = {"minute": 60, "hour": 60 * 60, "day": 24 * 60 * 60}
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
-
-# The ORM's upsert cannot refer to the stored value, so it would need two statements and commits.
-INCREMENT_COUNTER_SQL = """
-    INSERT INTO core_ratelimitcounter AS counter (key, request_count, expires_at)
-    VALUES (%s, 1, %s)
-    ON CONFLICT (key) DO UPDATE SET request_count = counter.request_count + 1
-    RETURNING request_count
-"""
 
 
 @dataclass(frozen=True)
@@ -67,10 +59,10 @@ def count_request(*, scope: str, identity: str) -> float | None:
         salt = f"{scope}:{rate.window_seconds}:{window_index}"
         key = salted_hmac(salt, identity, algorithm="sha256").hexdigest()
 
-        with connection.cursor() as cursor:
-            cursor.execute(INCREMENT_COUNTER_SQL, [key, expires_at])
-            [request_count] = cursor.fetchone()
-        if request_count > rate.max_requests:
+        counter = RateLimitCounter(key=key, expires_at=expires_at)
+        RateLimitCounter.objects.bulk_create([counter], ignore_conflicts=True)
+        below_limit = RateLimitCounter.objects.filter(key=key, request_count__lt=rate.max_requests)
+        if below_limit.update(request_count=F("request_count") + 1) == 0:
             return (expires_at - now).total_seconds()
     return None
 
