@@ -31,7 +31,7 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: 'npm run dev -- --reset',
+    command: 'mkdir -p test-results && npm run dev -- --reset',
     url: APP_URL,
     env: { ...SERVER_ENVIRONMENT, CI: 'true' },
     timeout: 300_000,

@@ -1,13 +1,19 @@
+import { readFileSync } from 'node:fs';
 import { test as baseTest, expect } from '@playwright/test';
-import { API_URL } from './environment';
+import { API_URL, SERVER_LOG_PATH } from './environment';
 
 /** Chromium logs these for the requests that a test makes fail. */
 const NETWORK_FAILURE = /^Failed to load resource|^WebSocket connection/;
 
-/** Fails a test whose page throws, or logs an error or a warning. */
+function readServerLog() {
+  return readFileSync(SERVER_LOG_PATH, 'utf8');
+}
+
+/** Fails a test whose page throws or logs an error or a warning, or during which the server logs an exception. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const problems = [];
+    const serverLogOffset = readServerLog().length;
     page.on('pageerror', (error) => problems.push(error.stack));
     page.on('console', (message) => {
       const isProblem =
@@ -16,6 +22,7 @@ export const test = baseTest.extend({
     });
     await runTest(page);
     expect(problems).toEqual([]);
+    expect(readServerLog().slice(serverLogOffset)).not.toContain('Traceback');
   },
 });
 

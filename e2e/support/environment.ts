@@ -1,8 +1,12 @@
+import path from 'node:path';
+
 const appPort = Number(process.env.TAKHTI_E2E_PORT ?? 18_080);
 const apiPort = appPort + 1;
 
 export const APP_URL = `http://localhost:${appPort}`;
 export const API_URL = `http://localhost:${apiPort}`;
+/** Not the console, because the tests make the server log provider and translation failures. */
+export const SERVER_LOG_PATH = path.resolve('test-results/server.log');
 
 /** The tests empty their database, so it is a sibling of the development one. */
 function getDatabaseUrl() {
@@ -16,4 +20,5 @@ export const SERVER_ENVIRONMENT = {
   API_PORT: String(apiPort),
   FAKE_SERVICES_PORT: String(appPort + 2),
   DATABASE_URL: getDatabaseUrl(),
+  SERVER_LOG_PATH,
 };

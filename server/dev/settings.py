@@ -29,6 +29,14 @@ CORS_ALLOW_ALL_ORIGINS = True
 CORS_ALLOW_HEADERS = [*default_headers, "cache-control", "idempotency-key"]
 CORS_EXPOSE_HEADERS = ["retry-after"]
 
+if log_path := env.str("SERVER_LOG_PATH", default=""):
+    LOGGING["handlers"]["file"] = {
+        "class": "logging.FileHandler",
+        "filename": log_path,
+        "formatter": "plain",
+    }
+    LOGGING["root"]["handlers"] = ["file"]
+
 RATE_LIMITS = {scope: ["6000/minute"] for scope in RATE_LIMITS}
 
 FAKE_SERVICES_PORT = env.int("FAKE_SERVICES_PORT", default=8001)
