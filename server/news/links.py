@@ -1,5 +1,5 @@
 import re
-from urllib.parse import urlsplit
+from urllib.parse import urljoin, urlsplit
 
 from django.core.exceptions import ValidationError
 from django.core.validators import URLValidator
@@ -9,8 +9,20 @@ from news.models import MAX_LINK_LENGTH
 
 TRACKING_PARAMETER = re.compile(r"(utm_\w*|at_\w*|maca|fbclid|gclid|ocid)(=|$)", re.IGNORECASE)
 PERCENT_ESCAPE = re.compile(r"%[0-9a-f]{2}", re.IGNORECASE)
+# Only known endings count as a domain, because "index.php/story" is a relative path.
+LEADING_HOST_NAME = re.compile(r"www\.|[\w.-]+\.(com|net|org|pk|tv)/", re.IGNORECASE)
 
 validate_web_url = URLValidator(schemes=["http", "https"])
+
+
+def resolve_link(link: str, base_url: str) -> str:
+    """Return `link` as an absolute URL, or "" if it is empty or malformed."""
+    if not link:
+        return ""
+    try:
+        return urljoin(base_url, f"//{link}" if LEADING_HOST_NAME.match(link) else link)
+    except ValueError:
+        return ""
 
 
 def normalize_link(link: str) -> str | None:

@@ -8,11 +8,18 @@ import feedparser
 from django.utils.html import strip_tags
 
 from news.dates import parse_date
-from news.links import normalize_link
+from news.links import normalize_link, resolve_link
 from news.models import MAX_TITLE_LENGTH
 from news.xml_repair import repair_xml
 
 NON_TEXT_ELEMENTS = re.compile(r"<br\s*/?>|</(?:p|div)>|<(script|style)\b[^<]*</\1>", re.IGNORECASE)
+FORMATTING_TAG_NAMES = (
+    "a|b|big|center|div|em|font|h[1-6]|hr|i|li|mark|ol|p|small|span|strong|su[bp]|u|ul"
+)
+# Markup is an end tag, a comment, a tag with attributes or a formatting tag. "<PSL>" is text.
+LITERAL_ANGLE_BRACKET = re.compile(
+    rf"<(?![/!]|[^<>]*=|(?:{FORMATTING_TAG_NAMES})\s*/?>)", re.IGNORECASE
+)
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\ufeff]")
 # CDATA keeps the escaping that a publisher's software applied, once or twice.
 ESCAPED_AMPERSAND = re.compile(r"&(amp;|#0*38;)+")
@@ -39,26 +46,23 @@ def parse_feed(document: bytes, *, base_url: str) -> list[Story]:
     feed = feedparser.parse(
         BytesIO(repair_xml(text).encode()),
         # This charset overrides the XML declaration: some UTF-8 feeds declare ISO-8859-1.
-        response_headers={
-            "content-type": "application/xml; charset=utf-8",
-            "content-location": base_url,
-        },
+        response_headers={"content-type": "application/xml; charset=utf-8"},
         resolve_relative_uris=False,
     )
     if not feed.get("version"):
         raise FeedError("The response is not an RSS or Atom feed in UTF-8.")
 
     stories_by_link: dict[str, Story] = {}
-    for story in filter(None, map(_parse_entry, feed.entries)):
+    for story in filter(None, (_parse_entry(entry, base_url) for entry in feed.entries)):
         stories_by_link.setdefault(story.link, story)
     if not stories_by_link:
         raise FeedError("The feed has no entry with a UTF-8 title and an http(s) link.")
     return list(stories_by_link.values())
 
 
-def _parse_entry(entry: feedparser.FeedParserDict) -> Story | None:
+def _parse_entry(entry: feedparser.FeedParserDict, base_url: str) -> Story | None:
     title = _convert_to_plain_text(entry.get("title", ""))
-    link = normalize_link(ESCAPED_AMPERSAND.sub("&", entry.get("link", "")))
+    link = normalize_link(resolve_link(ESCAPED_AMPERSAND.sub("&", entry.get("link", "")), base_url))
     if not title or "\N{REPLACEMENT CHARACTER}" in title or link is None:
         return None
     if len(title) > MAX_TITLE_LENGTH:
@@ -72,6 +76,7 @@ def _read_date(entry: feedparser.FeedParserDict) -> datetime | None:
 
 
 def _convert_to_plain_text(markup: str) -> str:
-    escaped_text = ESCAPED_AMPERSAND.sub("&", strip_tags(NON_TEXT_ELEMENTS.sub(" ", markup)))
+    text_markup = LITERAL_ANGLE_BRACKET.sub("&lt;", NON_TEXT_ELEMENTS.sub(" ", markup))
+    escaped_text = ESCAPED_AMPERSAND.sub("&", strip_tags(text_markup))
     text = CHARACTER_REFERENCE.sub(lambda reference: html.unescape(reference[0]), escaped_text)
     return " ".join(CONTROL_CHARACTERS.sub(" ", text).split())

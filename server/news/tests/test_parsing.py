@@ -30,6 +30,7 @@ EQUIVALENT_DOCUMENTS = {
     "unusable-first-date": ATOM.replace("<updated>", "<published>آج</published><updated>").encode(),
     "cdata": build_rss(build_item(f"<![CDATA[ {TITLE} ]]>", f"<![CDATA[ {LINK} ]]>")).encode(),
     "relative-link": build_rss(build_item(link="/story")).encode(),
+    "relative-atom-link": ATOM.replace(LINK, "/story").encode(),
     "truncated": RSS.replace("</channel>\n</rss>", "<item><title>ادھور").encode(),
 }
 
@@ -59,6 +60,9 @@ def test_reads_the_same_story_from_each_variant(variant):
         ("سوال & جواب", "سوال & جواب"),
         ("S&P کی رپورٹ", "S&P کی رپورٹ"),
         ("<![CDATA[Q&notes]]>", "Q&notes"),
+        ("&lt;PSL&gt; کا فائنل", "<PSL> کا فائنل"),
+        ("<![CDATA[<b>اہم</b> <PSL final> خبر]]>", "اہم <PSL final> خبر"),
+        ('<![CDATA[<video src="a.mp4"></video><!-- ad -->اہم خبر]]>', "اہم خبر"),
         ("درجہ حرارت &lt; 5", "درجہ حرارت < 5"),
         ("\n  اہم\n\tخبر\x00 ", "اہم خبر"),
         ("خوش\u200cخبری", "خوش\u200cخبری"),
@@ -103,6 +107,21 @@ def test_truncates_a_title_that_exceeds_the_column():
 )
 def test_skips_only_the_unusable_entry(fields):
     assert parse_items(build_item(**fields), build_item()) == [EXPECTED_STORY]
+
+
+@pytest.mark.parametrize(
+    ("link", "expected_link"),
+    [
+        ("www.example.org/a", "https://www.example.org/a"),
+        ("urdu.example.com.pk/a", "https://urdu.example.com.pk/a"),
+        ("//example.org/a", "https://example.org/a"),
+        ("index.php/a", "https://example.com/index.php/a"),
+    ],
+)
+def test_resolves_a_link_without_a_scheme(link, expected_link):
+    [story] = parse_items(build_item(link=link))
+
+    assert story.link == expected_link
 
 
 def test_keeps_the_first_of_entries_that_differ_only_in_tracking_parameters():
