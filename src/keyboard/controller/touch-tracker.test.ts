@@ -46,6 +46,18 @@ test('types a letter when a finger lands before the space after a symbol lifts',
   expect(keyboard.getFieldText()).toBe('? q');
 });
 
+test('capitalizes only the first of two overlapping letters', async () => {
+  const keyboard = await createTouchKeyboard({ mode: 'english' });
+  const secondKeyCenter = getFrameCenter(keyboard.findNode('E').frame);
+
+  const firstKeyCenter = await keyboard.sendTouch('start', 'H', 1);
+  await keyboard.sendTouch('start', secondKeyCenter, 2);
+  await keyboard.sendTouch('end', firstKeyCenter, 1);
+  await keyboard.sendTouch('end', secondKeyCenter, 2);
+
+  expect(keyboard.getFieldText()).toBe('He');
+});
+
 test('types a held letter before a backspace from the other thumb', async () => {
   const keyboard = await createPlainKeyboard({ text: 'x' });
 

@@ -74,8 +74,9 @@ export class EditorConnection {
     const status = edit.expectedText || edit.replacementText ? await this.writeEdit(edit, next) : 'applied';
     if (status === 'applied') this.composition = this.getRetainedPart(next);
     if (status === 'inactive') this.composition = EMPTY_COMPOSITION;
-    if (!this.isReadable)
+    if (!this.isReadable) {
       await this.setComposingText(this.composition.activeWord?.segment.insertedText ?? '');
+    }
     return { status, removedSegments: edit.removedSegments };
   }
 
@@ -100,10 +101,13 @@ export class EditorConnection {
 
   async performEnterAction(insertsNewline: boolean): Promise<void> {
     await callEditor(() => this.editor.performEnterAction(), undefined);
-    const next = insertsNewline
-      ? appendSegments(this.composition, [createSeparator('text', '\n')])
-      : detachSegments(this.composition);
-    this.composition = this.getRetainedPart(next);
+    if (insertsNewline) {
+      const next = appendSegments(this.composition, [createSeparator('text', '\n')]);
+      this.composition = this.getRetainedPart(next);
+    } else {
+      // An unreadable field cannot report that Send has emptied it.
+      this.composition = this.isReadable ? detachSegments(this.composition) : EMPTY_COMPOSITION;
+    }
   }
 
   private async writeEdit(edit: TextEdit, next: Composition): Promise<WriteStatus> {

@@ -85,6 +85,17 @@ test('completes a word of the field that backspace has shortened', async () => {
   expect(await typeText(keys, { mode, text: 'see you tomorrow' })).toBe('see you tomorrow ');
 });
 
+test.each(["I don't", 'the 5th', 'ali@example.com'])(
+  'does not complete the last letters of %s',
+  async (text) => {
+    const keyboard = createTestKeyboard({ mode, text: `${text} ` });
+
+    await keyboard.typeKeys('{backspace}');
+
+    expect(keyboard.getCandidateTexts()).toEqual([]);
+  },
+);
+
 test('offers no completion in the middle of a word', async () => {
   const keyboard = createTestKeyboard({ mode, text: 'helo there' });
   await keyboard.setSelection('hel'.length);

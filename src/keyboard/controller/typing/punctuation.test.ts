@@ -29,6 +29,14 @@ test.each([
   expect(await typeText(keys, { mode })).toBe(expectedText);
 });
 
+test.each([
+  ['a new line', '{enter}', {}],
+  ['Send', '{enter}', { enterAction: 'send' }],
+  ['a tapped candidate', '{candidate1}', {}],
+])('converts a mark after a number before %s', async (_description, keys, field) => {
+  expect(await typeText(`qeemat 500.${keys}`, { field })).toMatch(/^قیمت 500۔/);
+});
+
 test.each(['کل 1,200.50 ', 'کل ۱۲.۵ ', 'کل 5... ', '1. '])('keeps the ASCII marks of %s', async (keys) => {
   expect(await typeText(keys, { mode: 'urdu' })).toBe(keys);
 });

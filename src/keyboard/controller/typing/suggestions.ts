@@ -7,6 +7,7 @@ import {
   endsWithWordCharacter,
   getPreviousWords,
   needsCapital,
+  needsSpaceBeforeWord,
 } from './text-context';
 import { getLanguage, getLiteralWordKind, type TypingContext } from './typing-context';
 
@@ -54,7 +55,9 @@ function suggestWithoutActiveWord(
   if (!endsWithWordCharacter(text)) return predictNextWords(composition, text, context, limit);
   const activeWord = { segment: createLiteralWord(getLiteralWordKind(context), '') };
   const suggestions = suggestActiveWord({ composition, activeWord, context, limit });
-  return suggestions.existingPrefixLength ? suggestions : NO_SUGGESTIONS;
+  // The last letters of `don't`, `5th` or `example.com` do not start a word.
+  const textBeforePrefix = text.slice(0, text.length - (suggestions.existingPrefixLength ?? 0));
+  return needsSpaceBeforeWord(textBeforePrefix) ? NO_SUGGESTIONS : suggestions;
 }
 
 function predictNextWords(

@@ -6,7 +6,7 @@ import { typeCharacter } from './commands/character';
 import type { CommandContext } from './commands/command-context';
 import { commitWithCorrection } from './commands/correction';
 import { commitPreview, insertPhrase, insertText, pickCandidate } from './commands/insertion';
-import { typeSpace } from './commands/punctuation';
+import { localizeMarkAfterNumber, typeSpace } from './commands/punctuation';
 import { EXPANDED_CANDIDATE_COUNT, VISIBLE_CANDIDATE_COUNT } from './composers/candidates';
 import { romanComposer } from './composers/roman-composer';
 import type { Suggestions } from './composers/types';
@@ -112,7 +112,9 @@ export class TypingSession {
       case 'insertText':
         return this.applyTransition((composition) => insertText(composition, command.text));
       case 'insertPhrase':
-        return this.applyTransition((composition) => insertPhrase(composition, command.text));
+        return this.applyTransition((composition, context) =>
+          insertPhrase(composition, command.text, context),
+        );
       case 'moveCursor':
         return this.moveCursor(command.offset);
       case 'cycleMode':
@@ -141,7 +143,10 @@ export class TypingSession {
   private async performEnterAction(): Promise<void> {
     const insertsNewline = this.context.field.enterAction === 'newline';
     // A correction could not be undone after Send or Search.
-    await this.applyTransition(insertsNewline ? commitWithCorrection : commitActiveWord);
+    const commitWord = insertsNewline ? commitWithCorrection : commitActiveWord;
+    await this.applyTransition((composition, context) =>
+      localizeMarkAfterNumber(commitWord(composition, context), context),
+    );
     await this.connection.performEnterAction(insertsNewline);
   }
 

@@ -11,6 +11,7 @@ import {
 import { needsSpaceBeforeWord } from '../text-context';
 import { getLiteralWordKind } from '../typing-context';
 import type { CommandContext } from './command-context';
+import { localizeMarkAfterNumber } from './punctuation';
 
 const LEADING_SEPARATOR = /^[ .,?!;:)۔،؟؛]/;
 
@@ -19,8 +20,9 @@ export function pickCandidate(composition: Composition, text: string, context: C
   const activeSegment = composition.activeWord?.segment;
   if (activeSegment) return commitSegment(composition, applyCandidate(activeSegment, text, context), context);
   const { existingPrefixLength } = context.getVisibleSuggestions();
-  const segment = createLiteralWord(getLiteralWordKind(context), text.slice(existingPrefixLength) || text);
-  return commitSegment(existingPrefixLength ? composition : addMissingSpace(composition), segment, context);
+  const base = existingPrefixLength ? composition : addMissingSpace(composition, context);
+  const segment = createLiteralWord(getLiteralWordKind(context), removeExistingPrefix(text, context));
+  return commitSegment(base, segment, context);
 }
 
 /** Commits the Roman buffer in Latin letters. */
@@ -35,17 +37,21 @@ export function insertText(composition: Composition, text: string): Composition 
   return appendSegments(composition, [createSeparator('text', text)]);
 }
 
-export function insertPhrase(composition: Composition, text: string): Composition {
-  return insertText(/^\s/.test(text) ? composition : addMissingSpace(composition), text);
+export function insertPhrase(composition: Composition, text: string, context: CommandContext): Composition {
+  return insertText(/^\s/.test(text) ? composition : addMissingSpace(composition, context), text);
 }
 
 function applyCandidate(segment: WordSegment, text: string, context: CommandContext): WordSegment {
   if (segment.kind === 'romanWord' || segment.kind === 'verbatimToken') {
     return text === segment.insertedText ? segment : { ...segment, insertedText: text, isUserChoice: true };
   }
-  const { existingPrefixLength, verbatimText } = context.getVisibleSuggestions();
-  const insertedText = text.slice(existingPrefixLength) || text;
-  return { kind: segment.kind, typedKeys: insertedText, insertedText, isUserChoice: text === verbatimText };
+  const isUserChoice = text === context.getVisibleSuggestions().verbatimText;
+  return { ...createLiteralWord(segment.kind, removeExistingPrefix(text, context)), isUserChoice };
+}
+
+/** Returns the part of a candidate that is not yet in the field. */
+function removeExistingPrefix(text: string, context: CommandContext): string {
+  return text.slice(context.getVisibleSuggestions().existingPrefixLength) || text;
 }
 
 function createLatinWord({ typedKeys, insertedText }: WordSegment): WordSegment {
@@ -65,8 +71,8 @@ function commitSegment(composition: Composition, segment: WordSegment, context: 
   return appendSegments({ ...composition, activeWord: null }, [segment, space]);
 }
 
-function addMissingSpace(composition: Composition): Composition {
+function addMissingSpace(composition: Composition, context: CommandContext): Composition {
   const base = insertHiddenSpace(composition);
   if (!needsSpaceBeforeWord(getTextBeforeCursor(base))) return base;
-  return appendSegments(base, [createSeparator('automaticSpace', ' ')]);
+  return appendSegments(localizeMarkAfterNumber(base, context), [createSeparator('automaticSpace', ' ')]);
 }

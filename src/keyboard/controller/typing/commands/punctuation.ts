@@ -2,6 +2,7 @@ import {
   appendSegments,
   commitActiveWord,
   createSeparator,
+  getAllSegments,
   getTextBeforeCursor,
   removeLastSegments,
   type Composition,
@@ -24,7 +25,7 @@ const CORRECTING_MARK = /^[.,?!;:)"]$/;
 const ATTACHING_SYMBOL = /^[.,?!;:…)\]}”’۔،؟؛\p{M}]$/u;
 /** Quotation marks and chat markup (`*bold*`), where one character both opens and closes. */
 const SYMMETRIC_DELIMITER = /^["'*_~`]$/;
-/** A full stop or comma here may be inside a number (`3.5`), so it converts only when a space follows. */
+/** A full stop or comma here may be inside a number (`3.5`), so `localizeMarkAfterNumber` converts it later. */
 const OPEN_NUMBER = /\p{N}[.,]+$/u;
 const NUMBER_WITH_MARK = /\p{N}[.,]$/u;
 const SPACE_AFTER_OPEN_SENTENCE = /^[^\s.,?!;:…۔،؟؛([{“‘-] $/;
@@ -59,8 +60,9 @@ export function typeSpace(composition: Composition, context: CommandContext): Co
   if (composition.segments.at(-1)?.kind === 'automaticSpace') {
     return appendSegments(removeLastSegments(composition, 1), [space]);
   }
-  if (!isDoubleSpace(composition, context))
+  if (!isDoubleSpace(composition, context)) {
     return appendSegments(localizeMarkAfterNumber(composition, context), [space]);
+  }
   const fullStop: Segment = {
     kind: 'symbol',
     typedKeys: ' ',
@@ -97,8 +99,9 @@ function localizeMark(composition: Composition, key: string, context: TypingCont
     : key;
 }
 
-function localizeMarkAfterNumber(composition: Composition, context: TypingContext): Composition {
-  const mark = composition.segments.at(-1);
+/** Call before a space or Enter, which shows that the last mark is not inside a number. */
+export function localizeMarkAfterNumber(composition: Composition, context: TypingContext): Composition {
+  const mark = getAllSegments(composition).at(-1);
   if (mark?.kind !== 'symbol' || !NUMBER_WITH_MARK.test(getTextBeforeCursor(composition))) return composition;
   const insertedText = localizeMark(composition, mark.insertedText, context);
   return appendSegments(removeLastSegments(composition, 1), [{ ...mark, insertedText }]);

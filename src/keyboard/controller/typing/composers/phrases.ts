@@ -1,8 +1,14 @@
 import type { UrduEngine } from '../../../engine/types';
-import { getTextBeforeActiveWord, isSpaceSegment, type Composition, type Segment } from '../composition';
 import { memoizeByIdentity } from '../../memoize';
+import {
+  getTextBeforeActiveWord,
+  isSpaceSegment,
+  type Composition,
+  type Segment,
+  type WordSegment,
+} from '../composition';
 import { getPreviousWords } from '../text-context';
-import { hasPossessiveSuffix } from './possessives';
+import { appendPossessiveSuffix, hasPossessiveSuffix, removePossessiveSuffix } from './possessives';
 
 /** A phrase has up to this many tokens before the active one. */
 const MAX_LEADING_TOKEN_COUNT = 5;
@@ -10,9 +16,24 @@ const MAX_LEADING_TOKEN_COUNT = 5;
 const PHRASE_TOKEN = /[^ -]+-?/g;
 
 /** `segmentCount` counts the committed segments that the phrase replaces along with the active word. */
-export type Phrase = { segmentCount: number; text: string; isRevision?: boolean };
+type Phrase = { segmentCount: number; text: string; isRevision?: boolean };
 
 type LeadingTokens = { tokens: readonly string[]; segmentCountByTokenCount: ReadonlyMap<number, number> };
+
+/** Returns the text that `typedKeys` form together with the last words of `base`, if any. */
+export function findPhrase(base: Composition, typedKeys: string, engine: UrduEngine): Phrase | null {
+  if (!hasPossessiveSuffix(typedKeys)) {
+    return findEnginePhrase(base.segments, typedKeys, engine) ?? revisePreviousWord(base, typedKeys, engine);
+  }
+  const typedStem = removePossessiveSuffix(typedKeys);
+  const phrase = findPhrase(base, typedStem, engine);
+  return phrase && { ...phrase, text: appendPossessiveSuffix(phrase.text, typedStem) };
+}
+
+/** The engine would read the suffix of a possessive as part of its stem. */
+function isRewritableWord(segment: Segment): segment is WordSegment {
+  return segment.kind === 'romanWord' && !segment.isUserChoice && !hasPossessiveSuffix(segment.typedKeys);
+}
 
 /** Returns the tokens at the end of `segments` that can begin a phrase. */
 const findLeadingTokens = memoizeByIdentity((segments: readonly Segment[]): LeadingTokens => {
@@ -20,7 +41,7 @@ const findLeadingTokens = memoizeByIdentity((segments: readonly Segment[]): Lead
   const segmentCountByTokenCount = new Map<number, number>();
   for (let index = segments.length - 2; index >= 0 && tokens.length < MAX_LEADING_TOKEN_COUNT; index -= 2) {
     const [word, separator] = [segments[index], segments[index + 1]];
-    if (word.kind !== 'romanWord' || word.isUserChoice) break;
+    if (!isRewritableWord(word)) break;
     if (!isSpaceSegment(separator) && separator.typedKeys !== '-') break;
     tokens.unshift(...((word.typedKeys + separator.typedKeys).toLowerCase().match(PHRASE_TOKEN) ?? []));
     segmentCountByTokenCount.set(tokens.length, segments.length - index);
@@ -29,7 +50,7 @@ const findLeadingTokens = memoizeByIdentity((segments: readonly Segment[]): Lead
 });
 
 /** Finds a phrase that ends with `typedKeys` and starts within `segments`. */
-export function findPhrase(
+function findEnginePhrase(
   segments: readonly Segment[],
   typedKeys: string,
   engine: UrduEngine,
@@ -42,12 +63,10 @@ export function findPhrase(
 }
 
 /** Returns the last committed word and `typedKeys` as a phrase, if they change how that word reads. */
-export function revisePreviousWord(base: Composition, typedKeys: string, engine: UrduEngine): Phrase | null {
+function revisePreviousWord(base: Composition, typedKeys: string, engine: UrduEngine): Phrase | null {
   const [word, separator] = base.segments.slice(-2);
   // An automatic space follows a tapped candidate, which the user has confirmed.
-  if (separator?.kind !== 'space' || word.kind !== 'romanWord' || word.isUserChoice || word.parts)
-    return null;
-  if (hasPossessiveSuffix(word.typedKeys) || hasPossessiveSuffix(typedKeys)) return null;
+  if (separator?.kind !== 'space' || !isRewritableWord(word) || word.parts) return null;
 
   const precedingText = getTextBeforeActiveWord(base).slice(
     0,

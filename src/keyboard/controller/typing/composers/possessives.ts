@@ -1,6 +1,6 @@
 import { containsUrduLetter } from '../../../engine/orthography';
 
-export const POSSESSIVE_SUFFIX = "'s";
+const POSSESSIVE_SUFFIX = "'s";
 
 const POSSESSIVE_ENDING = /\w's$/i;
 const TRAILING_VOICELESS_LETTER = /[پتٹفقک]ھ?$/;
@@ -8,6 +8,10 @@ const TRAILING_VOICELESS_LETTER = /[پتٹفقک]ھ?$/;
 /** True for an English possessive or contraction, such as `ali's` or `it's`. */
 export function hasPossessiveSuffix(typedKeys: string): boolean {
   return POSSESSIVE_ENDING.test(typedKeys);
+}
+
+export function removePossessiveSuffix(typedKeys: string): string {
+  return typedKeys.slice(0, -POSSESSIVE_SUFFIX.length);
 }
 
 /** Spells the suffix as Urdu does in English loanwords: فادرز, but اٹس. */

@@ -18,8 +18,8 @@ import {
   removeDuplicateCandidates,
   VISIBLE_CANDIDATE_COUNT,
 } from './candidates';
-import { findPhrase, getTypedWord, revisePreviousWord } from './phrases';
-import { appendPossessiveSuffix, hasPossessiveSuffix, POSSESSIVE_SUFFIX } from './possessives';
+import { findPhrase, getTypedWord } from './phrases';
+import { appendPossessiveSuffix, hasPossessiveSuffix, removePossessiveSuffix } from './possessives';
 import type { Composer } from './types';
 
 const ROMAN_LETTERS = /^[a-z]+$/i;
@@ -91,7 +91,7 @@ function convertToken({ base, typedKeys }: Token, context: TypingContext, limit:
   const candidates = findTokenCandidates({ base, typedKeys }, context, limit);
   const segment: WordSegment = { kind: 'romanWord', typedKeys, insertedText: candidates[0].text };
 
-  const phrase = findPhrase(base.segments, typedKeys, engine) ?? revisePreviousWord(base, typedKeys, engine);
+  const phrase = findPhrase(base, typedKeys, engine);
   const lastSegment = base.segments.at(-1);
   const followsChunk =
     lastSegment?.kind === 'romanWord' && lastSegment.typedKeys.length < MAX_MERGED_KEY_COUNT;
@@ -136,9 +136,11 @@ function findPossessiveCandidates(
   context: TypingContext,
   limit: number,
 ): Candidate[] {
-  const typedStem = typedKeys.slice(0, -POSSESSIVE_SUFFIX.length);
+  const typedStem = removePossessiveSuffix(typedKeys);
+  // The engine offers a learned possessive as a completion of its stem.
+  const learnedTexts = findLearnedCandidates(typedKeys, context).map(({ text }) => text);
   const [firstText, ...otherTexts] = findTokenCandidates({ base, typedKeys: typedStem }, context, limit).map(
-    ({ text }) => appendPossessiveSuffix(text, typedStem),
+    ({ text }) => (learnedTexts.includes(text) ? text : appendPossessiveSuffix(text, typedStem)),
   );
   return [firstText, typedKeys, ...otherTexts].map(createCandidate);
 }

@@ -1,5 +1,5 @@
 import type { FieldType } from '../../input-field';
-import { hasPossessiveSuffix, POSSESSIVE_SUFFIX } from './possessives';
+import { hasPossessiveSuffix, removePossessiveSuffix } from './possessives';
 
 /** Neither list has an ending that is also Roman Urdu (to, se, me, ai, app, apk), which starts a sentence. */
 const DOMAIN_ENDINGS = 'com|net|org|edu|gov|pk|io|info|biz|dev|xyz|uk|eu|tv|fm|(?:co|ac)\\.[a-z]{2}';
@@ -41,8 +41,9 @@ export function isNumericToken(token: string): boolean {
 /** Returns the length of the longest suffix of `keys` that stays as typed, or 0. */
 export function measureVerbatimSuffix(keys: string, fieldType: FieldType): number {
   if (hasPossessiveSuffix(keys)) {
-    const stemLength = measureVerbatimSuffix(keys.slice(0, -POSSESSIVE_SUFFIX.length), fieldType);
-    return stemLength === 0 ? 0 : stemLength + POSSESSIVE_SUFFIX.length;
+    const stem = removePossessiveSuffix(keys);
+    const verbatimLength = measureVerbatimSuffix(stem, fieldType);
+    return verbatimLength === 0 ? 0 : verbatimLength + keys.length - stem.length;
   }
   const patterns = fieldType === 'url' ? URL_FIELD_PATTERNS : TEXT_FIELD_PATTERNS;
   const matchLengths = PATTERN_SYMBOL.test(keys)
