@@ -10,7 +10,7 @@ export type ShowToast = (options: ToastOptions) => void;
 
 /** For a form whose write to storage threw. */
 export const SAVE_FAILED_TOAST: ToastOptions = {
-  message: 'Couldn’t save. Free some space and try again.',
+  message: 'Couldn’t save. Free up some space and try again.',
   tone: 'danger',
 };
 

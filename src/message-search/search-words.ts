@@ -1,5 +1,4 @@
-import { normalizeUrdu } from '@/keyboard/engine/orthography';
-import { normalizeSearchText } from '@/utils/normalize-search-text';
+import { normalizeUrdu, removeDiacritics } from '@/keyboard/engine/orthography';
 
 const WORD_OR_EMOJI = /\p{L}+|\p{N}+|\p{Extended_Pictographic}/gu;
 const COMBINING_MARKS = /\p{M}/gu;
@@ -19,6 +18,7 @@ const VARIANTS = new RegExp(`[${Object.keys(BASE_BY_VARIANT).join('')}]`, 'g');
 export function extractSearchWords(text: string): string[] {
   // NFKD expands ligatures and detaches madda, hamza and Latin accents.
   const unmarkedText = normalizeUrdu(text).normalize('NFKD').replace(COMBINING_MARKS, '');
-  const baseText = normalizeSearchText(unmarkedText).replace(VARIANTS, (variant) => BASE_BY_VARIANT[variant]);
+  const lowerCaseText = removeDiacritics(normalizeUrdu(unmarkedText)).toLowerCase();
+  const baseText = lowerCaseText.replace(VARIANTS, (variant) => BASE_BY_VARIANT[variant]);
   return baseText.match(WORD_OR_EMOJI) ?? [];
 }

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
-import { useMemo, useState, useSyncExternalStore } from 'react';
-import { useToast } from '@/contexts/toast-context';
+import { useState, useSyncExternalStore } from 'react';
 import { useStore } from '@/hooks/use-store';
+import { useUndoToast } from '@/hooks/use-undo-toast';
 import { USER_WORD_STORE, type UserWord } from '@/persistence/user-word-store';
-import { normalizeSearchText } from '@/utils/normalize-search-text';
+import { searchUserWords } from './search-user-words';
 
 type LearnedWordsViewModel = {
   query: string;
-  matchingWords: UserWord[];
+  matchingWords: readonly UserWord[];
   hasWords: boolean;
   handleQueryChange: (query: string) => void;
   handleAdd: () => void;
@@ -16,26 +16,18 @@ type LearnedWordsViewModel = {
 
 export function useLearnedWordsViewModel(): LearnedWordsViewModel {
   const userWordStore = useStore(USER_WORD_STORE);
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const words = useSyncExternalStore(userWordStore.subscribe, userWordStore.getWords);
   const [query, setQuery] = useState('');
-  const searchTexts = useMemo(
-    () => words.map((word) => normalizeSearchText(`${word.roman} ${word.urdu}`)),
-    [words],
-  );
-  const normalizedQuery = normalizeSearchText(query);
 
   function handleDelete(word: UserWord): void {
     userWordStore.deleteWord(word.id);
-    showToast({
-      message: 'Word deleted',
-      action: { title: 'Undo', onPress: () => userWordStore.restoreWord(word) },
-    });
+    showUndoToast('Word deleted', () => userWordStore.restoreWord(word));
   }
 
   return {
     query,
-    matchingWords: words.filter((_, index) => searchTexts[index].includes(normalizedQuery)),
+    matchingWords: searchUserWords(words, query),
     hasWords: words.length > 0,
     handleQueryChange: setQuery,
     handleAdd: () => router.navigate('/learned-words/add'),

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, useSyncExternalStore } from 'react';
-import { useToast } from '@/contexts/toast-context';
 import { useStore } from '@/hooks/use-store';
 import { useTextSharing } from '@/hooks/use-text-sharing';
+import { useUndoToast } from '@/hooks/use-undo-toast';
 import { QUICK_MESSAGE_STORE, type QuickMessage } from '@/persistence/quick-message-store';
 
 type QuickMessageDetailViewModel = {
@@ -23,7 +23,7 @@ function openList(): void {
 export function useQuickMessageDetailViewModel(): QuickMessageDetailViewModel {
   const { id } = useLocalSearchParams<{ id: string }>();
   const store = useStore(QUICK_MESSAGE_STORE);
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const { copyText, shareText } = useTextSharing();
   const storedMessage = useSyncExternalStore(store.subscribe, () => store.getMessage(id));
   // Stays on screen during the closing transition.
@@ -33,10 +33,7 @@ export function useQuickMessageDetailViewModel(): QuickMessageDetailViewModel {
     const message = store.deleteMessage(id);
     if (!message) return;
     setDeletedMessage(message);
-    showToast({
-      message: 'Message deleted',
-      action: { title: 'Undo', onPress: () => store.restoreMessage(message) },
-    });
+    showUndoToast('Message deleted', () => store.restoreMessage(message));
     openList();
   }
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useSyncExternalStore } from 'react';
-import { useToast } from '@/contexts/toast-context';
 import { useStore } from '@/hooks/use-store';
 import { useTextSharing } from '@/hooks/use-text-sharing';
+import { useUndoToast } from '@/hooks/use-undo-toast';
 import {
   MAX_VOICE_RESULT_COUNT,
   VOICE_RESULT_STORE,
@@ -21,16 +21,8 @@ type VoiceHistoryViewModel = {
 
 export function useVoiceHistoryViewModel(): VoiceHistoryViewModel {
   const resultStore = useStore(VOICE_RESULT_STORE);
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const { copyText } = useTextSharing();
-
-  function restoreResult(result: VoiceResult): void {
-    try {
-      resultStore.saveResult(result);
-    } catch {
-      showToast({ message: 'Couldn’t restore the result. Free up some space.', tone: 'danger' });
-    }
-  }
 
   return {
     results: useSyncExternalStore(resultStore.subscribe, resultStore.getResults),
@@ -39,10 +31,7 @@ export function useVoiceHistoryViewModel(): VoiceHistoryViewModel {
     handleCopy: (result) => void copyText(getOutputText(result.mode, result)),
     handleDelete(result) {
       resultStore.deleteResult(result.id);
-      showToast({
-        message: 'Result deleted',
-        action: { title: 'Undo', onPress: () => restoreResult(result) },
-      });
+      showUndoToast('Result deleted', () => resultStore.saveResult(result));
     },
     handleOpenRecorder: () => router.dismissTo('/voice'),
   };
