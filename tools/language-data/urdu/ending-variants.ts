@@ -6,6 +6,7 @@ const ENDING_RULES = [
   { romanEnding: /[^n]$/, ending: /ے$/, variant: 'یں', rate: 0.05 }, // `hai` for ہیں
   { romanEnding: /[^n]$/, ending: /[وؤ]$/, variant: '$&ں', rate: 0.05 }, // `karo` for کروں
   { romanEnding: /[^aeiou]e$/, ending: /ے$/, variant: 'ی', rate: 0.02 }, // `the` for تھی
+  { romanEnding: /[^aeiou]a$/, ending: /ا$/, variant: 'ے', rate: 0.02 }, // `ka` for کے
 ];
 /** The most that a variant gets of its reading's count, however frequent the variant's word is. */
 const MAX_SHARE = 0.15;

@@ -3,7 +3,13 @@ import { readInteger } from '../packed-integers';
 import { LETTER_COST_STEP } from './data';
 import type { Reading } from './lexicon';
 import type { UrduModels } from './models';
-import { FUTURE_SUFFIX_BY_TOKEN, LETTER_NAMES, PREFIX_WORDS, SUFFIX_WORDS } from './spelling-tables';
+import {
+  AUXILIARY_VERBS,
+  FUTURE_SUFFIX_BY_TOKEN,
+  LETTER_NAMES,
+  PREFIX_WORDS,
+  SUFFIX_WORDS,
+} from './spelling-tables';
 import { findTokenVariants } from './token-variants';
 import { GUESS } from './weights';
 
@@ -42,8 +48,9 @@ function decodeWords({ decoder, languageModel, letterCosts }: UrduModels, token:
   });
 }
 
-/** Reads `token` as two known tokens whose words form a bigram: `bhejdena` → بھیج دینا. */
-function findSplits({ lexicon, languageModel }: UrduModels, token: string): Guess[] {
+/** Reads `token` as two known tokens that form a bigram or a compound verb: `kitnipyari` → کتنی پیاری. */
+function findSplits(models: UrduModels, token: string): Guess[] {
+  const { lexicon, languageModel } = models;
   const guesses: Guess[] = [];
   for (let index = MIN_SPLIT_PART_LENGTH; index <= token.length - MIN_SPLIT_PART_LENGTH; index++) {
     const headToken = token.slice(0, index);
@@ -53,14 +60,16 @@ function findSplits({ lexicon, languageModel }: UrduModels, token: string): Gues
     for (const head of lexicon.findReadings(headToken)) {
       const context = languageModel.findPhraseContext(head.wordIds);
       for (const tail of tails) {
-        if (!languageModel.hasBigram(tail.wordIds[0], context)) continue;
+        const isCompoundVerb = AUXILIARY_VERBS.has(tail.text) && isVerbStem(models, head.text);
+        if (!isCompoundVerb && !languageModel.hasBigram(tail.wordIds[0], context)) continue;
         const gain = languageModel.getContextGain(tail.wordIds[0], context);
-        const penalty = PREFIX_WORDS.has(head.text) || SUFFIX_WORDS.has(tail.text) ? 0 : GUESS.splitPenalty;
+        const hasAffix = PREFIX_WORDS.has(head.text) || SUFFIX_WORDS.has(tail.text);
+        const penalty = isCompoundVerb ? GUESS.compoundVerbPenalty : GUESS.splitPenalty;
         guesses.push({
           text: `${head.text} ${tail.text}`,
           wordIds: [...head.wordIds, ...tail.wordIds],
           kind: 'spelling',
-          score: Math.log(head.probability * tail.probability) + gain - penalty,
+          score: Math.log(head.probability * tail.probability) + gain - (hasAffix ? 0 : penalty),
         });
       }
     }
@@ -68,20 +77,25 @@ function findSplits({ lexicon, languageModel }: UrduModels, token: string): Gues
   return guesses;
 }
 
-/** Reads `token` as any verb with a future suffix: `sulaungi` → سلاؤں گی. */
+/** Reads `token` as any verb with a future suffix: `sulaungi` → سلاؤں گی, `krlenge` → کر لیں گے. */
 function findFutureForms(models: UrduModels, token: string): Guess[] {
   const { languageModel } = models;
   const suffixIndex = token.lastIndexOf('g');
   const suffix = FUTURE_SUFFIX_BY_TOKEN.get(token.slice(suffixIndex));
   if (!suffix || suffixIndex < MIN_SPLIT_PART_LENGTH) return [];
-  return decodeWords(models, token.slice(0, suffixIndex))
-    .filter(({ text }) => isSubjunctive(models, text))
+  const verbToken = token.slice(0, suffixIndex);
+  return [...decodeWords(models, verbToken), ...findSplits(models, verbToken)]
+    .filter(({ text }) => isSubjunctive(models, text.slice(text.lastIndexOf(' ') + 1)))
     .map(({ text, wordIds, score }) => ({
       text: `${text} ${suffix}`,
       wordIds: [...wordIds, languageModel.findWordId(suffix)],
       kind: 'spelling',
       score: score - GUESS.futurePenalty,
     }));
+}
+
+function isVerbStem({ languageModel }: UrduModels, word: string): boolean {
+  return languageModel.findWordId(word + INFINITIVE_ENDING) !== UNKNOWN_WORD_ID;
 }
 
 function isSubjunctive({ languageModel }: UrduModels, word: string): boolean {

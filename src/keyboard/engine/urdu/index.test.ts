@@ -41,6 +41,8 @@ test.each([
   ['a loanword that the Urdu word list lacks', 'curtains', 'کرٹنز'],
   ['an inflection of a listed loanword', 'fingerprints', 'فنگر پرنٹس'],
   ['the future of a rare verb', 'sulaungi', 'سلاؤں گی'],
+  ['a joined compound verb', 'dhoondlena', 'ڈھونڈ لینا'],
+  ['the future of a joined compound verb', 'smjhjaoge', 'سمجھ جاؤ گے'],
   ['a doubled last letter', 'kahann', 'کہاں'],
   ['an omitted vowel in a loanword', 'rply', 'ریپلائی'],
   ['the last consonant of a token that starts with a shorter word', 'constructor', 'کنسٹرکٹر'],
@@ -166,6 +168,12 @@ const KAM_AZ_QUERY = { previousWords: [], typedWord: 'kam', text: 'کام', next
 
 test('revises a word that the next one contradicts', () => {
   expect(engine.reviseWord(KAM_AZ_QUERY)).toBe('کم');
+});
+
+test('revises a final a that was typed for e', () => {
+  const query = { previousWords: ['اس'], typedWord: 'ka', text: 'کا', nextTypedWord: 'bad' };
+
+  expect(engine.reviseWord(query)).toBe('کے');
 });
 
 test('does not revise a word that fits the next one', () => {

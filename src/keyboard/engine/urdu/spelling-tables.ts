@@ -66,3 +66,15 @@ export const FUTURE_SUFFIX_BY_TOKEN = mapTokens({
 /** Roman Urdu usually joins these to a word, and Urdu does not. */
 export const PREFIX_WORDS: ReadonlySet<string> = new Set(['بے']);
 export const SUFFIX_WORDS: ReadonlySet<string> = new Set(FUTURE_SUFFIX_BY_TOKEN.values());
+
+/** The words that follow a verb stem in a compound verb: کر لیں, بھیج دو, سن کے. */
+export const AUXILIARY_VERBS: ReadonlySet<string> = new Set(
+  [
+    'لے لیں لو لوں لی لیا لیے لیتا لیتی لیتے لینا لینی لینے',
+    'دے دیں دو دوں دی دیا دیے دیتا دیتی دیتے دینا دینی دینے',
+    'جا جاؤ جاؤں جائے جائیں جاتا جاتی جاتے جانا جانی جانے گیا گئی گئے',
+    'سکا سکی سکے سکو سکوں سکیں سکتا سکتی سکتے',
+    'رہا رہی رہے',
+    'کر کے',
+  ].flatMap((forms) => forms.split(' ')),
+);

@@ -20,8 +20,10 @@ export const GUESS = {
   /** For a decoded spelling outside the word list, whose score is otherwise log P(roman, urdu). */
   unknownWordPenalty: 2,
   /** For reading a token as two known tokens without the space between them, unless one is an affix. */
-  splitPenalty: 4.5,
-  /** For reading a token as a decoded verb with a future suffix. */
+  splitPenalty: 6,
+  /** The same for a verb stem and an auxiliary verb, which chat often joins. */
+  compoundVerbPenalty: 2,
+  /** For reading a token as a verb with a future suffix. */
   futurePenalty: 3,
   /** For reading a token as the start of a longer known one. */
   completionPenalty: 5,
@@ -45,7 +47,7 @@ export const EDIT_PENALTIES = {
   /** `gahlti` for `ghalti` */
   transposition: 6,
   /** `shukrua` for `shukria` */
-  adjacentKey: 7.5,
+  adjacentKey: 6.5,
 };
 
 export const CONTEXT = {
