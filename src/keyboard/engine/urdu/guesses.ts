@@ -77,7 +77,7 @@ function findSplits(models: UrduModels, token: string): Guess[] {
   return guesses;
 }
 
-/** Reads `token` as any verb with a future suffix: `sulaungi` → سلاؤں گی, `krlenge` → کر لیں گے. */
+/** Reads `token` as a verb with a future suffix: `sulaungi` → سلاؤں گی, `krlenge` → کر لیں گے. */
 function findFutureForms(models: UrduModels, token: string): Guess[] {
   const { languageModel } = models;
   const suffixIndex = token.lastIndexOf('g');
