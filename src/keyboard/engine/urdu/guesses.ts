@@ -98,9 +98,9 @@ function isVerbStem({ languageModel }: UrduModels, word: string): boolean {
   return languageModel.findWordId(word + INFINITIVE_ENDING) !== UNKNOWN_WORD_ID;
 }
 
-function isSubjunctive({ languageModel }: UrduModels, word: string): boolean {
-  const infinitive = word.replace(SUBJUNCTIVE_ENDING, INFINITIVE_ENDING);
-  return infinitive !== word && languageModel.findWordId(infinitive) !== UNKNOWN_WORD_ID;
+function isSubjunctive(models: UrduModels, word: string): boolean {
+  const stem = word.replace(SUBJUNCTIVE_ENDING, '');
+  return stem !== word && isVerbStem(models, stem);
 }
 
 /** Reads `token` letter by letter: `kpt` → کے پی ٹی. */

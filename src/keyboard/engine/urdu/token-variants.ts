@@ -4,7 +4,7 @@ import { EDIT_PENALTIES } from './weights';
 const MIN_TYPO_TOKEN_LENGTH = 3;
 /** In a shorter token, another vowel or letter order is another word. */
 const MIN_RESPELLED_TOKEN_LENGTH = 4;
-const MAX_TOKEN_LENGTH = 14;
+const MAX_TYPO_TOKEN_LENGTH = 14;
 const VOWELS = 'aeiou';
 
 export type TokenVariant = { token: string; penalty: number };
@@ -12,7 +12,7 @@ export type TokenVariant = { token: string; penalty: number };
 /** Returns the members of `commonTokens` that are one edit from `token`, once for each such edit. */
 export function findTokenVariants(token: string, commonTokens: ReadonlySet<string>): TokenVariant[] {
   const variants: TokenVariant[] = [];
-  if (token.length < MIN_TYPO_TOKEN_LENGTH || token.length > MAX_TOKEN_LENGTH) return variants;
+  if (token.length < MIN_TYPO_TOKEN_LENGTH || token.length > MAX_TYPO_TOKEN_LENGTH) return variants;
   const addVariant = (variant: string, penalty: number): void => {
     if (commonTokens.has(variant) && variant !== token) variants.push({ token: variant, penalty });
   };
